@@ -1,1 +1,6 @@
-export default {};
+export default {
+  'colorWheel.label': 'Color wheel',
+  'colorWheel.value': 'Hue %{hue}°, saturation %{saturation}%',
+  'colorWheel.saturate': 'More saturated',
+  'colorWheel.desaturate': 'Less saturated',
+};
