@@ -1,2 +1,5 @@
 /** The default port of CoAP over DTLS (RFC 7252, section 12.7). */
 export const GATEWAY_PORT = 5684;
+
+/** The gateway has no name of its own. */
+export const GATEWAY_NAME = 'TRÅDFRI gateway';
