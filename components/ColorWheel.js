@@ -52,7 +52,8 @@ export default function ColorWheel({ color, onChange }) {
   return (
     <View
       accessible
-      role="slider"
+      // On iOS, role="slider" does not set the trait that enables increment and decrement.
+      accessibilityRole="adjustable"
       aria-label={translate('colorWheel.label')}
       aria-valuetext={translate('colorWheel.value', { hue: color.h, saturation: color.s })}
       accessibilityActions={[
