@@ -1,0 +1,42 @@
+/**
+ * The flashes of a strobe burst. A flash is two requests per bulb, so the burst keeps to the few
+ * bulbs whose requests fit into a beat, and the next change can light all of them again.
+ */
+import {
+  computeRequestSpacingMs,
+  countLightsPerChange,
+  countRequestsWithin,
+} from './requestBudget';
+
+export function createBurstFlasher({ gateway, takeLights, sendSnap }) {
+  let flashingIds = [];
+  let offTimer;
+
+  function sendFlash({ bri, periodMs }) {
+    const timing = gateway.getTiming();
+    if (flashingIds.length === 0) {
+      flashingIds = takeLights(
+        Math.min(countLightsPerChange(timing), countRequestsWithin(periodMs / 2, timing)),
+      );
+    }
+    flashingIds.forEach((lightId) => sendSnap(lightId, bri, { expires: true }));
+
+    // An earlier off command would replace an on command that is still queued.
+    const litDurationMs = Math.max(
+      flashingIds.length * computeRequestSpacingMs(timing),
+      timing.lightIntervalMs,
+    );
+    clearTimeout(offTimer);
+    offTimer = setTimeout(() => {
+      flashingIds.forEach((lightId) => gateway.setLight(lightId, { on: false, fadeMs: 0 }));
+    }, litDurationMs);
+  }
+
+  /** Ends the flashes. Returns the bulbs that may be dark. */
+  function releaseLights() {
+    clearTimeout(offTimer);
+    return flashingIds.splice(0);
+  }
+
+  return { sendFlash, releaseLights };
+}

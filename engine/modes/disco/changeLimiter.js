@@ -1,0 +1,28 @@
+/** Starts light changes at least 1/3 s apart, whatever triggers them, across restarts too. */
+import { MAX_SAFE_FLASH_RATE_HZ } from '../../../constants/limits';
+
+export const MIN_CHANGE_INTERVAL_MS = 1000 / MAX_SAFE_FLASH_RATE_HZ;
+
+/**
+ * React Native fires timers once per display frame. The interval counts from the time at which a
+ * change was due, or at 180 BPM this jitter would add up from beat to beat.
+ */
+const TIMER_JITTER_MS = 17;
+
+export function createChangeLimiter(flashClock) {
+  let timer;
+
+  /** Calls applyChange as soon as allowed, or never if that is over maxDelayMs after dueTimeMs. */
+  function requestChange(applyChange, { dueTimeMs, maxDelayMs }) {
+    const allowedTimeMs = flashClock.lastFlashTimeMs + MIN_CHANGE_INTERVAL_MS;
+    if (allowedTimeMs - dueTimeMs > maxDelayMs) return;
+
+    const nowMs = performance.now();
+    const startTimeMs = Math.max(allowedTimeMs, dueTimeMs, nowMs - TIMER_JITTER_MS);
+    flashClock.lastFlashTimeMs = startTimeMs;
+    if (allowedTimeMs > nowMs) timer = setTimeout(applyChange, Math.ceil(allowedTimeMs - nowMs));
+    else applyChange();
+  }
+
+  return { requestChange, stop: () => clearTimeout(timer) };
+}
