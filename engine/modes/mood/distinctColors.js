@@ -5,11 +5,13 @@ import { interpolateLinear } from '../../../utils/math';
 const FULL_CIRCLE_DEGREES = HUE_RANGE.max;
 /** A palette of one color varies in saturation, by up to this many points. */
 const SINGLE_COLOR_SATURATION_SPAN = 50;
-const KEY_DECIMAL_COUNT = 3;
+/** Hue and saturation are compared in thousandths, which hides floating-point error. */
+const KEY_RESOLUTION = 1000;
 
 /** Two colors with the same key look the same on a bulb, which ignores `v`. */
 export function getColorKey({ h, s }) {
-  return s === 0 ? 'white' : `${h.toFixed(KEY_DECIMAL_COUNT)}/${s.toFixed(KEY_DECIMAL_COUNT)}`;
+  if (s === 0) return 'white';
+  return `${Math.round(h * KEY_RESOLUTION)}/${Math.round(s * KEY_RESOLUTION)}`;
 }
 
 function removeDuplicates(colors) {
@@ -53,7 +55,9 @@ function subdivideColors(colors, stepCount) {
 export function listDistinctColors(palette, minCount) {
   let colors = removeDuplicates(palette.map(roundColor));
   const anchorColors = colors.length > 1 ? colors : [colors[0], shiftSaturation(colors[0])];
-  for (let stepCount = 1; colors.length < minCount; stepCount += 1) {
+  const minStepCount = Math.ceil((minCount - 1) / (anchorColors.length - 1));
+  // Where two arcs overlap, duplicates drop out and more steps are needed.
+  for (let stepCount = minStepCount; colors.length < minCount; stepCount += 1) {
     colors = subdivideColors(anchorColors, stepCount);
   }
   return colors;
