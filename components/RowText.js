@@ -1,0 +1,22 @@
+/** The title and optional subtitle that fill the middle of a row. */
+import { StyleSheet, View } from 'react-native';
+import AppText from './AppText';
+
+export default function RowText({ title, subtitle, numberOfLines }) {
+  return (
+    <View style={styles.text}>
+      <AppText variant="bodyStrong" numberOfLines={numberOfLines}>
+        {title}
+      </AppText>
+      {subtitle ? (
+        <AppText variant="caption" color="textMuted" numberOfLines={numberOfLines}>
+          {subtitle}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1 },
+});

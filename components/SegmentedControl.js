@@ -1,0 +1,65 @@
+/** A choice among a few `{ value, label }` options. No segment is highlighted if none has `value`. */
+import { StyleSheet, View } from 'react-native';
+import { colors, maxFontScales, radii, sizes, spacing } from '../constants/tokens';
+import useServices from '../hooks/useServices';
+import AppText from './AppText';
+import Touchable from './Touchable';
+
+const INSET = 3;
+
+export default function SegmentedControl({ label, options, value, onChange }) {
+  const { haptics } = useServices();
+
+  function selectOption(option) {
+    haptics.playSelection();
+    onChange(option.value);
+  }
+
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.control}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => selectOption(option)}
+            style={[styles.segment, isSelected && styles.selectedSegment]}
+          >
+            <AppText
+              variant="captionStrong"
+              color={isSelected ? 'accent' : 'textSecondary'}
+              maxFontSizeMultiplier={maxFontScales.compact}
+              style={styles.label}
+            >
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: {
+    flexDirection: 'row',
+    padding: INSET,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
+  segment: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.small,
+    borderWidth: 1,
+    borderColor: colors.transparent,
+  },
+  selectedSegment: { borderColor: colors.accentBorder, backgroundColor: colors.accentTint },
+  label: { textAlign: 'center' },
+});

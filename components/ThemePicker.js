@@ -1,0 +1,80 @@
+/** A horizontal list of every theme. It extends over its parent's padding, to the screen's edges. */
+import { useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { colors, maxFontScales, radii, spacing } from '../constants/tokens';
+import useServices from '../hooks/useServices';
+import { translate } from '../i18n';
+import { selectAllThemes } from '../store/selectors';
+import AppText from './AppText';
+import GradientBar from './GradientBar';
+import Touchable from './Touchable';
+
+const TILE_WIDTH = 104;
+const TILE_GAP = spacing.sm;
+
+export default function ThemePicker({ themeId, onChange }) {
+  const { haptics } = useServices();
+  const themes = useSelector(selectAllThemes);
+  const scrollRef = useRef(null);
+  const selectedIndex = themes.findIndex((theme) => theme.id === themeId);
+
+  // The selected theme scrolls to the second position, so both of its neighbors are in view.
+  useEffect(() => {
+    scrollRef.current.scrollTo({ x: Math.max(0, selectedIndex - 1) * (TILE_WIDTH + TILE_GAP) });
+  }, [selectedIndex]);
+
+  function selectTheme(theme) {
+    haptics.playSelection();
+    onChange(theme.id);
+  }
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      role="radiogroup"
+      aria-label={translate('tab.Themes')}
+      showsHorizontalScrollIndicator={false}
+      style={styles.list}
+      contentContainerStyle={styles.tiles}
+    >
+      {themes.map((theme, index) => (
+        <Touchable
+          key={theme.id}
+          role="radio"
+          aria-checked={index === selectedIndex}
+          onPress={() => selectTheme(theme)}
+          style={[styles.tile, index === selectedIndex && styles.selectedTile]}
+        >
+          <GradientBar colors={theme.colors} style={styles.gradient} />
+          <AppText
+            variant="captionStrong"
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScales.compact}
+            style={styles.name}
+          >
+            {theme.name}
+          </AppText>
+        </Touchable>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  tiles: { gap: TILE_GAP, paddingHorizontal: spacing.lg },
+  tile: {
+    width: TILE_WIDTH,
+    gap: spacing.xs,
+    padding: 6,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selectedTile: { padding: 5, borderWidth: 2, borderColor: colors.accent },
+  gradient: { height: 38 },
+  name: { paddingHorizontal: spacing.xs },
+});

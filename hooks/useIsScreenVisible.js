@@ -1,0 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+
+/** Tabs stay mounted, so live animations check this to stop while nobody can see them. */
+export default function useIsScreenVisible() {
+  const isFocused = useIsFocused();
+  const isForeground = useSelector((state) => state.device.isForeground);
+  return isFocused && isForeground;
+}
