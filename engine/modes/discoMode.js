@@ -7,7 +7,6 @@ import { createBrightnessMapper } from './disco/brightnessMapper';
 import { createBurstTrigger } from './disco/burstTrigger';
 import { MIN_CHANGE_INTERVAL_MS } from './disco/changeLimiter';
 import { createLightOutput } from './disco/lightOutput';
-import { createSilenceDimmer } from './disco/silenceDimmer';
 import { createStatusReporter } from './statusReporter';
 
 /**
@@ -34,7 +33,6 @@ export function startDiscoMode({
   const silenceDetector = createSilenceDetector();
   const brightnessMapper = createBrightnessMapper();
   const burstTrigger = createBurstTrigger();
-  const silenceDimmer = createSilenceDimmer(gateway);
   const lightOutput = createLightOutput({ gateway, random, getConfig });
   const statusReporter = createStatusReporter(onStatus);
   const scheduler = createBeatScheduler({
@@ -87,7 +85,7 @@ export function startDiscoMode({
     // The last change may be ahead of a beat that is about to end the silence.
     if (performance.now() - lastAudibleChangeTimeMs < MIN_CHANGE_INTERVAL_MS) return;
     if (isBurst) cancelBurst();
-    silenceDimmer.dimNextLights(config);
+    lightOutput.dimLights();
   }
 
   function handleFrame({ levelDb, beatGrid }) {
@@ -108,10 +106,9 @@ export function startDiscoMode({
   }
 
   function update(nextConfig) {
-    const hasSelectionChanged = nextConfig.lightIds !== config.lightIds;
     config = nextConfig;
     if (!config.hasMicrophone) lastFrame = null;
-    if (!config.settings.autoDisco || hasSelectionChanged) burstTrigger.cancelBurst();
+    if (!config.settings.autoDisco) burstTrigger.cancelBurst();
     scheduler.updateSchedule();
     reportStatus();
   }

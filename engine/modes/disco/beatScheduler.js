@@ -37,6 +37,7 @@ export function createBeatScheduler({
   const tapMetronome = createMetronome(handleTapTick);
   const indicatorMetronome = createMetronome(handleIndicatorTick);
   let trackerGrid = null;
+  let isTrackerDriving = false;
   let lastSoundTimeMs = -Infinity;
   let lastBeatTimeMs = startTimeMs;
   let levelRuleResumeTimeMs = -Infinity;
@@ -77,6 +78,8 @@ export function createBeatScheduler({
 
   function handleTrackerTick(tick) {
     if (!getLockedGrid()) return;
+    // The level rule stays in charge until this tick: a new lock can be too late for the next beat.
+    isTrackerDriving = true;
     lastBeatTimeMs = tick.beatTimeMs;
     const sensitivity = isBurstActive() ? SENSITIVITY_RANGE.max : getConfig().settings.sensitivity;
     requestGridChange(tick, computeBeatsPerChange(tick.periodMs, sensitivity));
@@ -101,7 +104,7 @@ export function createBeatScheduler({
   function handleLevelBeat() {
     const nowMs = performance.now();
     lastBeatTimeMs = nowMs;
-    if (getLockedGrid() || nowMs < levelRuleResumeTimeMs) return;
+    if (isTrackerDriving || nowMs < levelRuleResumeTimeMs) return;
     changeLimiter.requestChange(emitLevelChange, {
       dueTimeMs: nowMs,
       maxDelayMs: MAX_LEVEL_BEAT_DELAY_MS,
@@ -120,6 +123,7 @@ export function createBeatScheduler({
   function handleFrame({ levelDb, beatGrid, isBeat }) {
     trackerGrid = beatGrid;
     if (levelDb >= getConfig().settings.silenceDb) lastSoundTimeMs = performance.now();
+    if (!getLockedGrid()) isTrackerDriving = false;
     if (isBeat) handleLevelBeat();
     updateSchedule();
   }

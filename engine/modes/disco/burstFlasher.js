@@ -8,12 +8,17 @@ import {
   countRequestsWithin,
 } from './requestBudget';
 
-export function createBurstFlasher({ gateway, takeLights, sendSnap }) {
+export function createBurstFlasher({ gateway, getConfig, takeLights, sendSnap }) {
   let flashingIds = [];
   let offTimer;
 
+  function getFlashingIds() {
+    return flashingIds.filter((lightId) => getConfig().lightIds.includes(lightId));
+  }
+
   function sendFlash({ bri, periodMs }) {
     const timing = gateway.getTiming();
+    flashingIds = getFlashingIds();
     if (flashingIds.length === 0) {
       flashingIds = takeLights(
         Math.min(countLightsPerChange(timing), countRequestsWithin(periodMs / 2, timing)),
@@ -28,14 +33,16 @@ export function createBurstFlasher({ gateway, takeLights, sendSnap }) {
     );
     clearTimeout(offTimer);
     offTimer = setTimeout(() => {
-      flashingIds.forEach((lightId) => gateway.setLight(lightId, { on: false, fadeMs: 0 }));
+      getFlashingIds().forEach((lightId) => gateway.setLight(lightId, { on: false, fadeMs: 0 }));
     }, litDurationMs);
   }
 
-  /** Ends the flashes. Returns the bulbs that may be dark. */
+  /** Ends the flashes. Returns the selected bulbs that may be dark. */
   function releaseLights() {
     clearTimeout(offTimer);
-    return flashingIds.splice(0);
+    const darkIds = getFlashingIds();
+    flashingIds = [];
+    return darkIds;
   }
 
   return { sendFlash, releaseLights };

@@ -4,6 +4,7 @@ import { createRoundRobin } from '../roundRobin';
 import { createBurstFlasher } from './burstFlasher';
 import { createColorSequence } from './colorSequence';
 import { countLightsPerChange } from './requestBudget';
+import { createSilenceDimmer } from './silenceDimmer';
 import { createSmoothTransition } from './smoothTransition';
 
 const MIX_TRANSITIONS = ['smooth', 'snap'];
@@ -11,7 +12,8 @@ const MIX_TRANSITIONS = ['smooth', 'snap'];
 export function createLightOutput({ gateway, random, getConfig }) {
   const roundRobin = createRoundRobin();
   const colorSequence = createColorSequence();
-  const burstFlasher = createBurstFlasher({ gateway, takeLights, sendSnap });
+  const silenceDimmer = createSilenceDimmer(gateway);
+  const burstFlasher = createBurstFlasher({ gateway, getConfig, takeLights, sendSnap });
   const smoothTransition = createSmoothTransition({
     gateway,
     getConfig,
@@ -62,10 +64,15 @@ export function createLightOutput({ gateway, random, getConfig }) {
     }
   }
 
+  function dimLights() {
+    smoothTransition.cancelBrightness();
+    silenceDimmer.dimNextLights(getConfig());
+  }
+
   function stop() {
     smoothTransition.cancelBrightness();
     burstFlasher.releaseLights();
   }
 
-  return { sendChange, relightFlashedLights, stop };
+  return { sendChange, relightFlashedLights, dimLights, stop };
 }
