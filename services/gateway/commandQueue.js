@@ -1,0 +1,126 @@
+/**
+ * Sends every request to the gateway, one at a time: the job list picks the job, and the rate
+ * limiter the slot. A job stays in the list until its reply, so a new connection continues it.
+ */
+import { GatewayError } from './gatewayError';
+import { createJobList } from './jobList';
+
+/**
+ * Android fires timers on 16.7 ms frames. A request that is late by up to this much counts as sent
+ * on time, since the lateness would otherwise add up and cost one slot in seven.
+ */
+const TIMER_TOLERANCE_MS = 20;
+/** One more than a single bulb is allowed, so the fault is then the gateway's. */
+const MAX_CONSECUTIVE_REFUSALS = 4;
+
+export function createCommandQueue({ lightCache, rateLimiter, onLightFailure, onConnectionError }) {
+  const jobList = createJobList({ lightCache, rateLimiter, onLightFailure });
+  const idleListeners = [];
+  let connection = null;
+  let isRequestInFlight = false;
+  let refusalCount = 0;
+  let timer = null;
+  let timerDueMs = Infinity;
+
+  /** Waits for a microtask, so that the commands of one change are ordered and planned together. */
+  function scheduleDispatch() {
+    Promise.resolve().then(dispatchJobs);
+  }
+
+  function dispatchJobs() {
+    const nowMs = performance.now();
+    const nominalMs = Math.max(Math.min(timerDueMs, nowMs), nowMs - TIMER_TOLERANCE_MS);
+    clearTimeout(timer);
+    timerDueMs = Infinity;
+
+    while (connection && !isRequestInFlight) {
+      const nextSlotMs = rateLimiter.getNextSlotMs();
+      const { job, startMs } = jobList.selectNextJob(Math.max(nowMs, nextSlotMs));
+      if (!job) break;
+      if (startMs > nowMs) {
+        timerDueMs = startMs;
+        timer = setTimeout(dispatchJobs, Math.ceil(startMs - nowMs));
+        break;
+      }
+      startJob(job, Math.max(nominalMs, nextSlotMs, job.dueMs));
+    }
+
+    if (idleListeners.length > 0 && !jobList.hasPendingCommand()) {
+      idleListeners.splice(0).forEach((listener) => listener());
+    }
+  }
+
+  function startJob(job, slotMs) {
+    const reply = job.sendRequest(connection, slotMs);
+    if (reply) {
+      rateLimiter.recordRequest(slotMs);
+      awaitReply(job, reply);
+    } else {
+      jobList.finishTurn(job);
+    }
+  }
+
+  async function awaitReply(job, reply) {
+    const requestConnection = connection;
+    const sentMs = performance.now();
+    isRequestInFlight = true;
+    try {
+      await reply;
+      refusalCount = 0;
+      rateLimiter.recordReply(performance.now() - sentMs);
+    } catch (error) {
+      if (connection === requestConnection) handleError(job, error);
+    } finally {
+      isRequestInFlight = false;
+      jobList.finishTurn(job);
+      // Just after a request, the next beat or flash is furthest away.
+      jobList.promoteOverdueRead();
+      dispatchJobs();
+    }
+  }
+
+  function handleError(job, error) {
+    if (error.code === 'refused') {
+      refusalCount += 1;
+      rateLimiter.recordRefusal();
+    }
+    const isErrorReply = error.code === 'refused' || error.code === 'notFound';
+    if (isErrorReply && refusalCount < MAX_CONSECUTIVE_REFUSALS) job.handleErrorReply(error);
+    else onConnectionError(error);
+  }
+
+  return {
+    /** Nothing is sent while `newConnection` is null. */
+    setConnection(newConnection) {
+      connection = newConnection;
+      refusalCount = 0;
+      rateLimiter.restartBackoff();
+      scheduleDispatch();
+    },
+    enqueueCommand(lightId, command) {
+      jobList.addCommand(lightId, command);
+      scheduleDispatch();
+    },
+    /** Resolves with the result of `read(connection)`, which makes one request. */
+    enqueueRead(read, { needsSpareSlot = false } = {}) {
+      scheduleDispatch();
+      return jobList.addRead(read, needsSpareSlot);
+    },
+    cancelCommands() {
+      jobList.cancelCommands();
+      scheduleDispatch();
+    },
+    cancelNonUrgentJobs() {
+      jobList.cancelNonUrgentJobs(new GatewayError('closed', 'The gateway is not reachable'));
+      scheduleDispatch();
+    },
+    clearJobs() {
+      jobList.clearJobs(new GatewayError('closed', 'The client is disconnected'));
+      dispatchJobs();
+    },
+    waitUntilIdle() {
+      scheduleDispatch();
+      return new Promise((resolve) => idleListeners.push(resolve));
+    },
+  };
+}

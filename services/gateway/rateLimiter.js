@@ -1,0 +1,50 @@
+/** The command queue's global rate limit: when the next request of any kind may leave. */
+import { clampToRange, interpolateLinear } from '../../utils/math';
+
+/** The shortest time between two writes to one bulb, at every preset. */
+export const LIGHT_INTERVAL_MS = 100;
+
+const REQUEST_INTERVALS_MS = { standard: 100, fast: 40, maximum: 0 };
+const BACKOFF_RANGE_MS = { min: 500, max: 2000 };
+/** Low enough that one retransmitted request does not make the gateway count as slow. */
+const REPLY_TIME_SMOOTHING = 0.25;
+
+const MIN_FADE_STEP_MS = 1000;
+/** Fade steps use at most one slot in three. */
+const SLOTS_PER_FADE_STEP = 3;
+
+export function createRateLimiter() {
+  let requestIntervalMs = REQUEST_INTERVALS_MS.standard;
+  let lastSlotMs = -Infinity;
+  let backoffMs = 0;
+  let backoffEndMs = -Infinity;
+  let replyTimeMs = null;
+
+  function restartBackoff() {
+    backoffEndMs = performance.now() + backoffMs;
+  }
+
+  return {
+    restartBackoff,
+    getLastSlotMs: () => lastSlotMs,
+    getNextSlotMs: () => Math.max(lastSlotMs + requestIntervalMs, backoffEndMs),
+    getTiming: () => ({ requestIntervalMs, lightIntervalMs: LIGHT_INTERVAL_MS, replyTimeMs }),
+    computeFadeStepMs: (lightCount) =>
+      Math.max(MIN_FADE_STEP_MS, lightCount * SLOTS_PER_FADE_STEP * requestIntervalMs),
+
+    setPreset(preset) {
+      requestIntervalMs = REQUEST_INTERVALS_MS[preset];
+    },
+    recordRequest(slotMs) {
+      lastSlotMs = slotMs;
+    },
+    recordReply(elapsedMs) {
+      backoffMs = 0;
+      replyTimeMs = interpolateLinear(replyTimeMs ?? elapsedMs, elapsedMs, REPLY_TIME_SMOOTHING);
+    },
+    recordRefusal() {
+      backoffMs = clampToRange(backoffMs * 2, BACKOFF_RANGE_MS);
+      restartBackoff();
+    },
+  };
+}

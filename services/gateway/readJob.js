@@ -1,0 +1,31 @@
+/** A job in the command queue for one read or ping. It has the interface of LightJob. */
+
+export class ReadJob {
+  isPending = true;
+  isUrgent = false;
+  dueMs = performance.now();
+
+  /** `read(connection)` makes the request, and `result` is the promise of its reply. */
+  constructor(read, needsSpareSlot) {
+    this.read = read;
+    this.needsSpareSlot = needsSpareSlot;
+    this.result = new Promise((resolve, reject) => {
+      this.resolve = resolve;
+      this.reject = reject;
+    });
+  }
+
+  async sendRequest(connection) {
+    this.resolve(await this.read(connection));
+    this.isPending = false;
+  }
+
+  handleErrorReply(error) {
+    this.cancel(error);
+  }
+
+  cancel(error) {
+    this.isPending = false;
+    this.reject(error);
+  }
+}
