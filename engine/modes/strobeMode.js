@@ -49,7 +49,8 @@ export function startStrobeMode({ gateway, random, flashClock, config: initialCo
 
   function endFlash(lightIds) {
     offTimer = null;
-    switchLightsOff(lightIds);
+    // A bulb that was deselected during the flash has been restored and must stay that way.
+    switchLightsOff(lightIds.filter((lightId) => config.lightIds.includes(lightId)));
     scheduleFlash();
   }
 

@@ -1,7 +1,36 @@
 export default {
+  'mood.nextColors': 'Next colors in %{time}',
+  'mood.offIn': 'Off in %{time}',
+  'mood.fadingOut': 'Fading out',
+
+  'mood.seconds': '%{count} sec',
+  'mood.minutes': '%{count} min',
+  'mood.cycle.label': 'Change every',
+  'mood.cycle.description': 'How often your lights drift to new colors.',
+  'mood.sleep.label': 'Sleep timer',
+  'mood.sleep.off': 'Off',
+  'mood.sleep.description':
+    'When the time is up, your lights fade out over 30 seconds. Until then the screen dims whenever you leave it alone.',
+
+  'mood.policy.label': 'Same color on all bulbs',
   'mood.policy.always': 'Always',
   'mood.policy.never': 'Never',
   'mood.policy.sometimes': 'Sometimes',
   'mood.policy.frequent': 'Frequent',
+  'mood.policy.always.description': 'The whole room changes together, in one color.',
+  'mood.policy.never.description': 'Every bulb has a color of its own.',
+  'mood.policy.sometimes.description': 'The whole room matches about one change in five.',
+  'mood.policy.frequent.description': 'The whole room matches about three changes in five.',
+
+  'mood.brightness': 'Brightness',
+  'mood.intensity': 'Intensity',
+  'mood.shake.label': 'Shake to shuffle',
+  'mood.shake.description': 'Mixes up the colors while Mood runs',
   'mood.shakeResult': 'Shuffled. Same color on all bulbs: %{policy}',
+
+  'mood.pausesWhenLeft': 'Mood pauses when you leave Glimbeat or lock your phone.',
+  'mood.fadesWhenLeft':
+    'Mood pauses when you leave Glimbeat or lock your phone. Your lights then fade out by themselves, within 30 minutes.',
+
+  'mood.wakeScreen': 'Wake the screen',
 };

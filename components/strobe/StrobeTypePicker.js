@@ -1,0 +1,57 @@
+/** The five strobe types as a row of tiles. `typeColors` has ColorDisc's props for each type. */
+import { StyleSheet, View } from 'react-native';
+import { STROBE_TYPES } from '../../constants/options';
+import { colors, radii, spacing } from '../../constants/tokens';
+import useServices from '../../hooks/useServices';
+import { translate } from '../../i18n';
+import AppText from '../AppText';
+import Touchable from '../Touchable';
+import ColorDisc from './ColorDisc';
+
+const DISC_DIAMETER = 32;
+
+export default function StrobeTypePicker({ value, typeColors, onChange }) {
+  const { haptics } = useServices();
+
+  function selectType(type) {
+    haptics.playSelection();
+    onChange(type);
+  }
+
+  return (
+    <View role="radiogroup" aria-label={translate('strobe.type.label')} style={styles.row}>
+      {STROBE_TYPES.map((type) => (
+        <Touchable
+          key={type}
+          role="radio"
+          aria-checked={type === value}
+          onPress={() => selectType(type)}
+          style={[styles.tile, type === value && styles.selectedTile]}
+        >
+          <ColorDisc {...typeColors[type]} size={DISC_DIAMETER} />
+          <AppText variant="badge" color={type === value ? 'accent' : 'textPrimary'}>
+            {translate(`strobe.type.${type}`)}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  // A tile is at least as wide as its label, so large text wraps the row and never a word.
+  tile: {
+    flexGrow: 1,
+    minWidth: '16%',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.md,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selectedTile: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+});
