@@ -10,6 +10,7 @@ import { translate } from '../i18n';
 import { selectActiveLightIds, selectIsPaused, selectModeTheme } from '../store/selectors';
 import { stopMode } from '../store/thunks/sessionThunks';
 import { joinDetails } from '../utils/format';
+import { selectBpm } from './disco/discoSelectors';
 import GradientBar from './GradientBar';
 import Icon from './Icon';
 import IconButton from './IconButton';
@@ -17,7 +18,7 @@ import RowText from './RowText';
 import Touchable from './Touchable';
 
 function selectSubtitle(state, mode) {
-  const bpm = mode === 'disco' && (state.modeStatus.detectedBpm ?? state.discoSettings.tapBpm);
+  const bpm = mode === 'disco' && selectBpm(state);
   const detail = bpm
     ? translate('common.bpm', { value: bpm })
     : translate('common.lightCount', { count: selectActiveLightIds(state).length });

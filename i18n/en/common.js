@@ -11,7 +11,7 @@ export default {
   'common.percent': '%{value}%',
   'common.decibels': '%{value} dB',
   'common.bpm': '%{value} BPM',
-  'common.lightCount': { one: '1 light', other: '%{count} lights' },
+  'common.lightCount': { zero: 'No lights', one: '1 light', other: '%{count} lights' },
 
   'tab.Lights': 'Lights',
   'tab.Disco': 'Disco',

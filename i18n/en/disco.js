@@ -1,1 +1,65 @@
-export default {};
+export default {
+  'disco.badge.listening': 'Listening',
+  'disco.badge.waitingForMusic': 'Waiting for music',
+  'disco.badge.tappedTempo': 'Following your tempo',
+  'disco.badge.needsTempo': 'Tap the tempo to begin',
+  'disco.badge.locked': 'On the beat',
+  'disco.badge.burst': 'Burst',
+
+  'disco.microphone.undetermined.title': 'Let Glimbeat hear the music',
+  'disco.microphone.undetermined.message':
+    'The microphone is on only while Disco runs. Nothing is recorded.',
+  'disco.microphone.undetermined.action': 'Allow microphone',
+  'disco.microphone.denied.title': 'Glimbeat can’t hear the music',
+  'disco.microphone.denied.message':
+    'Allow the microphone so your lights can follow it. Until then, tap the tempo yourself.',
+  'disco.microphone.failed.title': 'The microphone isn’t working',
+  'disco.microphone.failed.message':
+    'A call or another app may be using it. Until it is free, tap the tempo yourself.',
+
+  'disco.meter.label': 'Sound level: %{value}',
+  'disco.meter.notListening': 'Not listening',
+  'disco.meter.change': 'Change',
+  'disco.meter.silence': 'Silence',
+  'disco.indicator.label': '%{name} indicator',
+  'disco.indicator.lit': 'Lit',
+  'disco.indicator.blinking': 'Blinks with each light change',
+  'disco.indicator.off': 'Off',
+  'disco.sensitivity': 'Sensitivity',
+  'disco.silenceThreshold': 'Silence threshold',
+
+  'disco.tempo.label': 'Tempo',
+  'disco.tempo.unit': 'BPM',
+  'disco.tempo.placeholder': '––',
+  'disco.tempo.notSet': 'Not set',
+  'disco.tempo.source.none': 'Tap along to the beat',
+  'disco.tempo.source.tapped': 'Your tempo',
+  'disco.tempo.source.detected': 'Heard in the music',
+  'disco.tempo.tap': 'Tap',
+  'disco.tempo.clear': 'Clear',
+  'disco.beatSync': 'Beat sync',
+  'disco.beatSync.description': 'Changes the lights right on the beat',
+
+  'disco.colors': 'Colors',
+  'disco.saturation': 'Saturation',
+
+  'disco.brightness': 'Brightness',
+  'disco.minBrightness': 'Minimum',
+  'disco.maxBrightness': 'Maximum',
+
+  'disco.style': 'Style',
+  'disco.transition': 'Transition',
+  'disco.transition.smooth': 'Smooth',
+  'disco.transition.smooth.description': 'Each color fades into the next.',
+  'disco.transition.snap': 'Snap',
+  'disco.transition.snap.description': 'Colors change in an instant.',
+  'disco.transition.mix': 'Mix',
+  'disco.transition.mix.description': 'Some changes fade and some snap.',
+  'disco.autoDisco': 'Auto Disco',
+  'disco.autoDisco.description': 'Adds a short burst when the music peaks',
+  'disco.autoStyle': 'Burst style',
+  'disco.autoStyle.strobe': 'Strobe',
+  'disco.autoStyle.strobe.description': 'A burst is four flashes, with dark in between.',
+  'disco.autoStyle.transition': 'Transition',
+  'disco.autoStyle.transition.description': 'A burst is four bright color changes.',
+};

@@ -1,0 +1,34 @@
+/** The brightness range. The store pushes one end along when the other passes it. */
+import { BRIGHTNESS_RANGE } from '../../constants/limits';
+import useDiscoSetting from '../../hooks/useDiscoSetting';
+import { translate } from '../../i18n';
+import { formatBrightness } from '../../utils/format';
+import Card from '../Card';
+import Section from '../Section';
+import SliderRow from '../SliderRow';
+
+export default function BrightnessSection() {
+  const [minBri, setMinBri] = useDiscoSetting('minBri');
+  const [maxBri, setMaxBri] = useDiscoSetting('maxBri');
+
+  return (
+    <Section title={translate('disco.brightness')}>
+      <Card>
+        <SliderRow
+          label={translate('disco.minBrightness')}
+          valueText={formatBrightness(minBri)}
+          value={minBri}
+          range={BRIGHTNESS_RANGE}
+          onChange={setMinBri}
+        />
+        <SliderRow
+          label={translate('disco.maxBrightness')}
+          valueText={formatBrightness(maxBri)}
+          value={maxBri}
+          range={BRIGHTNESS_RANGE}
+          onChange={setMaxBri}
+        />
+      </Card>
+    </Section>
+  );
+}

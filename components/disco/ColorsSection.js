@@ -1,0 +1,66 @@
+/** Where Disco takes its colors from: a theme, or the hue range when `themeId` is null. */
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { PERCENT_RANGE } from '../../constants/limits';
+import { COLOR_SOURCES } from '../../constants/options';
+import useDiscoSetting from '../../hooks/useDiscoSetting';
+import { translate } from '../../i18n';
+import { selectThemeById } from '../../store/selectors';
+import { updateDiscoSettings } from '../../store/slices/settingsSlices';
+import { formatPercent } from '../../utils/format';
+import Card from '../Card';
+import HueRangeControl from '../HueRangeControl';
+import Section from '../Section';
+import SegmentedControl from '../SegmentedControl';
+import SliderRow from '../SliderRow';
+import ThemePicker from '../ThemePicker';
+
+const SOURCE_OPTIONS = COLOR_SOURCES.map((value) => ({
+  value,
+  label: translate(`colorSource.${value}`),
+}));
+
+export default function ColorsSection() {
+  const dispatch = useDispatch();
+  const [themeId, setThemeId] = useDiscoSetting('themeId');
+  const [saturation, setSaturation] = useDiscoSetting('saturation');
+  const [hueStart] = useDiscoSetting('hueStart');
+  const [hueEnd] = useDiscoSetting('hueEnd');
+  // Selecting the range clears themeId, so the theme to return to is kept here.
+  const [previousThemeId, setPreviousThemeId] = useState(null);
+  const theme = useSelector((state) => selectThemeById(state, themeId ?? previousThemeId));
+
+  function selectSource(source) {
+    setPreviousThemeId(theme.id);
+    setThemeId(source === 'theme' ? theme.id : null);
+  }
+
+  return (
+    <Section title={translate('disco.colors')}>
+      <Card>
+        <SegmentedControl
+          label={translate('colorSource.label')}
+          options={SOURCE_OPTIONS}
+          value={themeId === null ? 'range' : 'theme'}
+          onChange={selectSource}
+        />
+        {themeId === null ? (
+          <HueRangeControl
+            hueStart={hueStart}
+            hueEnd={hueEnd}
+            onChange={(hueRange) => dispatch(updateDiscoSettings(hueRange))}
+          />
+        ) : (
+          <ThemePicker themeId={theme.id} onChange={setThemeId} />
+        )}
+        <SliderRow
+          label={translate('disco.saturation')}
+          valueText={formatPercent(saturation)}
+          value={saturation}
+          range={PERCENT_RANGE}
+          onChange={setSaturation}
+        />
+      </Card>
+    </Section>
+  );
+}
