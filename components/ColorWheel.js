@@ -5,6 +5,7 @@ import ColorPicker, { colorKit, Panel3 } from 'reanimated-color-picker';
 import { HUE_RANGE, PERCENT_RANGE } from '../constants/limits';
 import { colors } from '../constants/tokens';
 import { translate } from '../i18n';
+import { getColorName } from '../utils/colorName';
 import { clampToRange } from '../utils/math';
 
 const MAX_DIAMETER = 252;
@@ -55,7 +56,11 @@ export default function ColorWheel({ color, onChange }) {
       // On iOS, role="slider" does not set the trait that enables increment and decrement.
       accessibilityRole="adjustable"
       aria-label={translate('colorWheel.label')}
-      aria-valuetext={translate('colorWheel.value', { hue: color.h, saturation: color.s })}
+      aria-valuetext={translate('colorWheel.value', {
+        name: getColorName(color),
+        hue: color.h,
+        saturation: color.s,
+      })}
       accessibilityActions={[
         { name: 'increment' },
         { name: 'decrement' },

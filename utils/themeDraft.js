@@ -16,7 +16,7 @@ const DEFAULT_IMAGE_COLOR_COUNT = 5;
 const ADDED_HUE_STEP = 305;
 const ADDED_SATURATION = 85;
 
-/** `image` is null, or `{ uri, colorPoints, colorCount, snapshot }` once the colors come from one. */
+/** `image` is null, or `{ uri, colorPoints, colorCount, colors, snapshot }` after "From image". */
 export function createThemeDraft({ name, colors, sourceImage } = NEW_THEME) {
   return { name, colors, sourceImage, selectedIndex: 0, image: null };
 }
@@ -38,7 +38,7 @@ function applyImageColors(draft, image) {
     colors: [...keptColors, ...imageColors],
     sourceImage: isWholeTheme || draft.sourceImage,
     selectedIndex: keptColors.length,
-    image,
+    image: { ...image, colors: imageColors },
   };
 }
 
