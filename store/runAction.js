@@ -39,7 +39,7 @@ export const runAction = (name) => async (dispatch, getState) => {
     // The navigator already shows the setup screens.
     dispatch(showInfo('action.pairFirst'));
   } else if (getState().lights.status === 'failed') {
-    dispatch(showError('gateway.notReachable'));
+    dispatch(showError('pair.error.timeout'));
   } else {
     dispatch(requestTab(action.tabName));
     await dispatch(action.createThunk());

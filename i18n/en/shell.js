@@ -2,8 +2,6 @@ export default {
   'action.unknown': 'Glimbeat doesn’t know that link. Settings lists the four that work.',
   'action.pairFirst': 'Pair your gateway first, then try the shortcut again.',
 
-  'gateway.notReachable': 'Gateway not reachable – same Wi-Fi?',
-
   'notification.disco.title': 'Disco is running',
   'notification.disco.description': 'Listening to the music. Nothing is recorded.',
   'notification.mood.title': 'Mood is running',

@@ -68,14 +68,16 @@ export const switchAllLights =
     dispatch(flushSwitchCommands());
   };
 
-export const switchLight =
-  (lightId, on) =>
-  (dispatch, getState, { gateway }) => {
-    gateway.setLight(lightId, { on }, { isUrgent: true });
-    dispatch(flushSwitchCommands());
-  };
-
 export const setLightsSelected = (lightIds, isSelected) => (dispatch, getState) => {
   const otherIds = getState().selection.lightIds.filter((id) => !lightIds.includes(id));
   dispatch(setSelection(isSelected ? [...otherIds, ...lightIds] : otherIds));
 };
+
+export const switchLight =
+  (lightId, on) =>
+  (dispatch, getState, { gateway }) => {
+    // The running mode would undo the switch with its next command.
+    if (selectIsLightInSession(getState(), lightId)) dispatch(setLightsSelected([lightId], false));
+    gateway.setLight(lightId, { on }, { isUrgent: true });
+    dispatch(flushSwitchCommands());
+  };

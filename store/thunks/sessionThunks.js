@@ -31,11 +31,7 @@ const checkPreconditions = (mode, pendingMode) => (dispatch, getState) => {
   return true;
 };
 
-const prepareMicrophone = () => async (dispatch, getState) => {
-  dispatch(retryMicrophone());
-  if (getState().device.microphonePermission === 'undetermined') {
-    await dispatch(requestMicrophonePermission());
-  }
+const offerBackgroundListening = () => (dispatch, getState) => {
   if (selectHasMicrophone(getState()) && !getState().prefs.hasOfferedBackgroundListening) {
     dispatch(updatePrefs({ hasOfferedBackgroundListening: true }));
     dispatch(openPrompt({ type: 'backgroundListening' }));
@@ -43,11 +39,18 @@ const prepareMicrophone = () => async (dispatch, getState) => {
 };
 
 export const startMode = (mode) => async (dispatch, getState) => {
-  const { session } = getState();
+  const { session, device } = getState();
   const isRunning = session.mode === mode && session.interruptedMode === null;
   if (isRunning || !dispatch(checkPreconditions(mode, mode))) return;
+
+  if (mode === 'disco' && device.microphonePermission === 'undetermined') {
+    await dispatch(requestMicrophonePermission());
+    // The lights can be gone by the time the system dialog is answered.
+    if (!dispatch(checkPreconditions(mode, mode))) return;
+  }
+  dispatch(retryMicrophone());
   dispatch(beginSession(mode));
-  if (mode === 'disco') await dispatch(prepareMicrophone());
+  if (mode === 'disco') dispatch(offerBackgroundListening());
 };
 
 export const stopMode = () => (dispatch, getState) => {

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { RefreshControl } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import EmptyState from '../components/EmptyState';
+import LightList from '../components/lights/LightList';
+import LightListSkeleton from '../components/lights/LightListSkeleton';
+import { selectListedLights } from '../components/lights/lightStates';
+import Notice from '../components/Notice';
+import TabScreen from '../components/TabScreen';
+import { colors } from '../constants/tokens';
+import { translate } from '../i18n';
+import { refreshLights, retryConnection } from '../store/thunks/gatewayThunks';
+
+function formatSubtitle(status, lights) {
+  if (status === 'loading') return translate('lights.loading');
+  if (status === 'failed') return translate('lights.notConnected');
+  const count = lights.filter((light) => light.isSelected).length;
+  return translate('lights.selectedCount', { count, total: lights.length });
+}
+
+export default function LightsScreen() {
+  const dispatch = useDispatch();
+  const status = useSelector((state) => state.lights.status);
+  const lights = useSelector(selectListedLights);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const hasLights = lights.length > 0;
+  const needsSelection = hasLights && !lights.some((light) => light.isSelected && light.reachable);
+
+  async function refreshList() {
+    setIsRefreshing(true);
+    await dispatch(refreshLights());
+    setIsRefreshing(false);
+  }
+
+  return (
+    <TabScreen
+      title={translate('lights.title')}
+      subtitle={formatSubtitle(isRefreshing ? 'loading' : status, lights)}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={refreshList}
+          tintColor={colors.accent}
+          colors={[colors.accent]}
+          progressBackgroundColor={colors.raisedSurface}
+        />
+      }
+      // In the footer, the notice does not move the checkboxes under the user's finger.
+      footer={
+        needsSelection && (
+          <Notice
+            icon="checkbox-marked-outline"
+            title={translate('lights.noneSelected.title')}
+            message={translate('lights.noneSelected.message')}
+          />
+        )
+      }
+    >
+      {status === 'loading' && <LightListSkeleton />}
+      {status === 'failed' && (
+        <EmptyState
+          icon="router-wireless-off"
+          tone="warning"
+          title={translate('lights.failed.title')}
+          message={translate('lights.failed.message')}
+          actionLabel={translate('common.retry')}
+          onAction={() => dispatch(retryConnection())}
+        />
+      )}
+      {status === 'ready' && !hasLights && (
+        <EmptyState
+          icon="lightbulb-off-outline"
+          title={translate('lights.empty.title')}
+          message={translate('lights.empty.message')}
+          actionLabel={translate('lights.refresh')}
+          onAction={refreshList}
+        />
+      )}
+      {hasLights && <LightList lights={lights} onRefresh={refreshList} />}
+    </TabScreen>
+  );
+}
