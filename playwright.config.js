@@ -1,0 +1,33 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './dev/chromium';
+
+const BASE_URL = 'http://localhost:8081';
+/** Metro compiles the bundle at its first request. */
+const BUNDLE_TIMEOUT_MS = 600_000;
+
+export default defineConfig({
+  timeout: 120_000,
+  expect: { timeout: 30_000 },
+  fullyParallel: true,
+  forbidOnly: true,
+  reporter: 'list',
+  use: {
+    baseURL: BASE_URL,
+    actionTimeout: 30_000,
+    viewport: { width: 390, height: 844 },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost'],
+    },
+  },
+  projects: [
+    { name: 'flows', testDir: 'e2e/flows' },
+    { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+  ],
+  webServer: {
+    command: 'npm run dev',
+    url: `${BASE_URL}/index.bundle?platform=web&dev=true&hot=false&transform.engine=hermes&transform.routerRoot=app&unstable_transformProfile=hermes-stable`,
+    timeout: BUNDLE_TIMEOUT_MS,
+    reuseExistingServer: !process.env.CI,
+  },
+});
