@@ -16,9 +16,17 @@ export function isAppActive() {
 
 export function subscribeToActivation(listener) {
   return subscribeToState((state) => {
-    if (state === 'active') {
-      listener();
-    }
+    if (state === 'active') listener();
+  });
+}
+
+export function waitUntilActive() {
+  if (isAppActive()) return Promise.resolve();
+  return new Promise((resolve) => {
+    const unsubscribe = subscribeToActivation(() => {
+      unsubscribe();
+      resolve();
+    });
   });
 }
 

@@ -5,7 +5,7 @@
 import { PermissionsAndroid, Platform } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 import { colors } from '../constants/tokens';
-import { isAppActive } from './appState';
+import { waitUntilActive } from './appState';
 
 const NOTIFICATION_PERMISSION_API_LEVEL = 33;
 const SERVICE_START_TIMEOUT_MS = 10_000;
@@ -25,17 +25,12 @@ async function requestPermission() {
   }
 }
 
-/** Android 14 terminates an app that starts a 'microphone' service from the background. */
-function selectServiceTypes(usesMicrophone) {
-  return usesMicrophone && isAppActive() ? ['connectedDevice', 'microphone'] : ['connectedDevice'];
-}
-
 /**
  * Resolves once the task runs, which is later than BackgroundService.start resolves: Android
  * terminates an app that stops a service before that service has reached the foreground. A service
  * that Android refuses at that stage sends no event, hence the timeout.
  */
-function start({ title, description, usesMicrophone }) {
+function startTask(options) {
   let timeoutId;
   return new Promise((resolve, reject) => {
     function runUntilStopped() {
@@ -44,13 +39,20 @@ function start({ title, description, usesMicrophone }) {
     }
 
     timeoutId = setTimeout(resolve, SERVICE_START_TIMEOUT_MS);
-    BackgroundService.start(runUntilStopped, {
-      ...TASK_OPTIONS,
-      taskTitle: title,
-      taskDesc: description,
-      foregroundServiceType: selectServiceTypes(usesMicrophone),
-    }).catch(reject);
+    BackgroundService.start(runUntilStopped, options).catch(reject);
   }).finally(() => clearTimeout(timeoutId));
+}
+
+async function start({ title, description, usesMicrophone }) {
+  // Android 14 terminates an app that starts a 'microphone' service from the background, and a link
+  // can start Disco just before the app becomes active.
+  if (usesMicrophone) await waitUntilActive();
+  await startTask({
+    ...TASK_OPTIONS,
+    taskTitle: title,
+    taskDesc: description,
+    foregroundServiceType: usesMicrophone ? ['connectedDevice', 'microphone'] : ['connectedDevice'],
+  });
 }
 
 export const backgroundTask = {

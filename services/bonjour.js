@@ -1,6 +1,6 @@
 /** Service discovery through the system's Bonjour (iOS) or Network Service Discovery (Android). */
 import Zeroconf from 'react-native-zeroconf';
-import { isAppActive, subscribeToActivation } from './appState';
+import { isAppActive, waitUntilActive } from './appState';
 
 // iOS has no query for the Local Network permission, so the library advertises a temporary TCP
 // service and looks for it. This type is listed under NSBonjourServices in app.json.
@@ -31,22 +31,11 @@ async function readLocalNetworkAccess() {
   }
 }
 
-function waitForActivation() {
-  return new Promise((resolve) => {
-    const unsubscribe = subscribeToActivation(() => {
-      unsubscribe();
-      resolve();
-    });
-  });
-}
-
 /** Resolves with 'granted', 'denied' or 'unknown', after the user has answered any prompt. */
 export async function checkLocalNetworkAccess() {
   const access = await readLocalNetworkAccess();
-  if (access === 'granted' || isAppActive()) {
-    return access;
-  }
+  if (access === 'granted' || isAppActive()) return access;
   // The check timed out while the iOS prompt was still open.
-  await waitForActivation();
+  await waitUntilActive();
   return readLocalNetworkAccess();
 }

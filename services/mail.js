@@ -9,9 +9,7 @@ import { Platform } from 'react-native';
 async function openComposer({ recipient, subject, body }) {
   const recipients = recipient ? [recipient] : [];
   const { status } = await composeAsync({ recipients, subject, body, isHtml: false });
-  if (status === 'cancelled') {
-    return 'cancelled';
-  }
+  if (status === 'cancelled') return 'cancelled';
   // Android reports 'sent' whatever the user did.
   return status === 'sent' && Platform.OS === 'ios' ? 'sent' : 'opened';
 }

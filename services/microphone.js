@@ -23,32 +23,25 @@ const IOS_SESSION_OPTIONS = {
   iosAllowHaptics: true,
 };
 
+async function getPermission() {
+  const { granted, canAskAgain } = await getRecordingPermissionsAsync();
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+async function requestPermission() {
+  const { granted } = await requestRecordingPermissionsAsync();
+  return granted ? 'granted' : 'denied';
+}
+
 /** The recorder reports a failure in its result instead of throwing. */
 function assertSuccess(result) {
-  if (result.status === 'error') {
-    throw new Error(result.message);
-  }
+  if (result.status === 'error') throw new Error(result.message);
 }
 
 export function createMicrophone() {
   const recorder = new AudioRecorder();
-  let wasRequestRefused = false;
   let unsubscribeFromActivation = null;
-
-  async function getPermission() {
-    const { granted, canAskAgain } = await getRecordingPermissionsAsync();
-    if (granted) {
-      return 'granted';
-    }
-    // Android can ask again after one refusal. That refusal stays 'denied' until the next launch.
-    return canAskAgain && !wasRequestRefused ? 'undetermined' : 'denied';
-  }
-
-  async function requestPermission() {
-    const { granted } = await requestRecordingPermissionsAsync();
-    wasRequestRefused = !granted;
-    return granted ? 'granted' : 'denied';
-  }
 
   /** After an interruption such as a call, iOS can leave the recorder paused without an event. */
   function resumeRecorder(onError) {

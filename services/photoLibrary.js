@@ -32,9 +32,7 @@ async function saveThumbnail(photoUri) {
 /** Resolves with PNG bytes, or with null if the user cancels. Rejects for an unreadable photo. */
 async function pickImage({ onPicked }) {
   const { canceled, assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] });
-  if (canceled) {
-    return null;
-  }
+  if (canceled) return null;
   onPicked();
 
   const photoUri = assets[0].uri;
