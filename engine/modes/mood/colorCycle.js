@@ -1,14 +1,11 @@
 /** Gives the bulbs new colors every cycle, and applies setting changes without waiting for one. */
 import { convertHsvToLightColor } from '../../../utils/color';
 import { scaleSaturation } from '../../palette';
-import { estimateDeliveryMs } from '../deliveryTime';
 import { createColorSequence } from './colorSequence';
 
 const MS_PER_SECOND = 1000;
 const MAX_CYCLE_FADE_MS = 60_000;
 const SHORT_FADE_MS = 500;
-/** With a short fade, brightness may change too, and that is a request of its own. */
-const REQUESTS_PER_SHORT_FADE = 2;
 
 function hasColorInputChanged(previous, next) {
   return (
@@ -25,18 +22,20 @@ function hasCommandInputChanged(previous, next) {
 
 /** onSchedule receives the time of the next cycle, in epoch milliseconds. */
 export function startColorCycle({ gateway, random, config: initialConfig, onSchedule }) {
-  const sequence = createColorSequence(random);
+  const sequence = createColorSequence({ random, getLight: gateway.getLight });
   let config = initialConfig;
   let colorsByLightId = sequence.assignColors(config);
   let cycleTimer = null;
 
-  function sendColors({ maxFadeMs, requestsPerLight }) {
+  function cancelNextCycle() {
+    clearTimeout(cycleTimer);
+    cycleTimer = null;
+  }
+
+  function sendColors(maxFadeMs) {
     const { brightness, intensity, cycleSec } = config.settings;
-    // A cycle lasts until every bulb has its color; otherwise bulbs would show different cycles.
-    const requestCount = colorsByLightId.size * requestsPerLight;
-    const deliveryMs = Math.ceil(estimateDeliveryMs(requestCount, gateway.getTiming()));
-    const cycleMs = Math.max(cycleSec * MS_PER_SECOND, deliveryMs);
-    const fadeMs = Math.min(cycleSec * MS_PER_SECOND, maxFadeMs);
+    const cycleMs = cycleSec * MS_PER_SECOND;
+    const fadeMs = Math.min(cycleMs, maxFadeMs);
 
     colorsByLightId.forEach((color, lightId) => {
       const [scaledColor] = scaleSaturation([color], intensity);
@@ -44,33 +43,30 @@ export function startColorCycle({ gateway, random, config: initialConfig, onSche
       gateway.setLight(lightId, command, { nextCommandInMs: cycleMs });
     });
 
-    clearTimeout(cycleTimer);
+    cancelNextCycle();
     cycleTimer = setTimeout(runCycle, cycleMs);
     onSchedule(Date.now() + cycleMs);
   }
 
-  function sendShortFade() {
-    sendColors({ maxFadeMs: SHORT_FADE_MS, requestsPerLight: REQUESTS_PER_SHORT_FADE });
-  }
-
-  function runCycle() {
+  async function runCycle() {
+    const firedTimer = cycleTimer;
+    // Many bulbs or slow replies can outlast a short cycle. Overtaking it would break the policy.
+    await gateway.waitUntilIdle();
+    if (cycleTimer !== firedTimer) return;
     sequence.advanceCycle();
     colorsByLightId = sequence.assignColors(config);
-    sendColors({ maxFadeMs: MAX_CYCLE_FADE_MS, requestsPerLight: 1 });
+    sendColors(MAX_CYCLE_FADE_MS);
   }
 
   function update(nextConfig) {
     const previousConfig = config;
     config = nextConfig;
-    if (config.shakeCount > previousConfig.shakeCount) sequence.shuffleOrder();
-    if (hasColorInputChanged(previousConfig, config)) {
-      colorsByLightId = sequence.assignColors(config);
-      sendShortFade();
-    } else if (hasCommandInputChanged(previousConfig, config)) {
-      sendShortFade();
-    }
+    if (config.shakeCount > previousConfig.shakeCount) sequence.shuffleOrder(config);
+    const needsNewColors = hasColorInputChanged(previousConfig, config);
+    if (needsNewColors) colorsByLightId = sequence.assignColors(config);
+    if (needsNewColors || hasCommandInputChanged(previousConfig, config)) sendColors(SHORT_FADE_MS);
   }
 
-  sendShortFade();
-  return { update, stop: () => clearTimeout(cycleTimer) };
+  sendColors(SHORT_FADE_MS);
+  return { update, stop: cancelNextCycle };
 }

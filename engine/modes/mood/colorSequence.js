@@ -2,10 +2,10 @@
 import { convertHsvToXy } from '../../../utils/color';
 import { createSeededRandom, shuffleItems } from '../../../utils/random';
 import { scaleSaturation } from '../../palette';
-import { listDistinctColors } from './distinctColors';
+import { getColorKey, listDistinctColors } from './distinctColors';
 import { selectExclusiveColors } from './exclusiveColors';
 
-const SAME_COLOR_PROBABILITIES = { always: 1, sometimes: 0.2, frequent: 0.6 };
+const SAME_COLOR_PROBABILITIES = { always: 1, never: 0, sometimes: 0.2, frequent: 0.6 };
 const SEED_COUNT = 2 ** 31;
 
 /** Returns the color that, at the given intensity, is closest to the chromaticity `[x, y]`. */
@@ -60,9 +60,14 @@ export function createColorSequence({ random, getLight }) {
     sameColorDraw = random();
   }
 
-  function shuffleOrder() {
+  function shuffleOrder(config) {
     orderSeed = Math.floor(random() * SEED_COUNT);
     advanceCycle();
+    // The new order may start with the color already shown, and the shake would seem ignored.
+    const listKeys = (colors) => Array.from(colors, getColorKey).join();
+    const isUnchanged =
+      listKeys(selectColorsInOrder(config)) === listKeys(colorsByLightId.values());
+    if (isUnchanged) cycleIndex += 1;
   }
 
   return { assignColors, advanceCycle, shuffleOrder };

@@ -5,7 +5,7 @@ import { estimateDeliveryMs } from '../deliveryTime';
 
 const MS_PER_SECOND = 1000;
 /** One request switches a bulb on and another switches it off. */
-const REQUESTS_PER_FLASH = 2;
+export const REQUESTS_PER_FLASH = 2;
 const SLOW_REPLY_MS = 200;
 
 /**

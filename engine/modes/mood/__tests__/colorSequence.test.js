@@ -105,8 +105,9 @@ describe('the never policy', () => {
 describe('shuffleOrder', () => {
   function listShuffledHues() {
     const sequence = createSequence();
-    sequence.shuffleOrder();
-    return runCycles(createConfig({ samePolicy: 'always', lightCount: 1 }), 6, sequence).flat();
+    const config = createConfig({ samePolicy: 'always', lightCount: 1 });
+    sequence.shuffleOrder(config);
+    return runCycles(config, 6, sequence).flat();
   }
 
   it('changes the order of the colors', () => {
