@@ -4,14 +4,15 @@
  */
 import { GatewayError } from './gatewayError';
 import { createJobList } from './jobList';
+import { JOB_PRIORITY } from './jobPriority';
 
 /**
  * Android fires timers on 16.7 ms frames. A request that is late by up to this much counts as sent
  * on time, since the lateness would otherwise add up and cost one slot in seven.
  */
 const TIMER_TOLERANCE_MS = 20;
-/** One more than a single bulb is allowed, so the fault is then the gateway's. */
-const MAX_CONSECUTIVE_REFUSALS = 4;
+/** Fewer than mark a bulb as unreachable, so a refusing gateway never marks one. */
+const REFUSALS_BEFORE_PROBE = 2;
 
 export function createCommandQueue({ lightCache, rateLimiter, onLightFailure, onConnectionError }) {
   const jobList = createJobList({ lightCache, rateLimiter, onLightFailure });
@@ -73,8 +74,6 @@ export function createCommandQueue({ lightCache, rateLimiter, onLightFailure, on
     } finally {
       isRequestInFlight = false;
       jobList.finishTurn(job);
-      // Just after a request, the next beat or flash is furthest away.
-      jobList.promoteOverdueRead();
       dispatchJobs();
     }
   }
@@ -85,26 +84,38 @@ export function createCommandQueue({ lightCache, rateLimiter, onLightFailure, on
       rateLimiter.recordRefusal();
     }
     const isErrorReply = error.code === 'refused' || error.code === 'notFound';
-    if (isErrorReply && refusalCount < MAX_CONSECUTIVE_REFUSALS) job.handleErrorReply(error);
-    else onConnectionError(error);
+    if (isErrorReply && job.priority !== JOB_PRIORITY.probe) {
+      job.handleErrorReply(error);
+      probeAfterRefusals();
+    } else {
+      onConnectionError(error);
+    }
+  }
+
+  /** Resolves with the result of `read(connection)`, which makes one request. */
+  function enqueueRead(read, options) {
+    scheduleDispatch();
+    return jobList.addRead(read, options);
+  }
+
+  /** A gateway that also refuses to list its devices counts as lost, which handleError reports. */
+  async function probeAfterRefusals() {
+    if (refusalCount < REFUSALS_BEFORE_PROBE) return;
+    const options = { priority: JOB_PRIORITY.probe };
+    await enqueueRead(() => connection.listDeviceIds(), options).catch(() => {});
   }
 
   return {
+    enqueueRead,
+    probeAfterRefusals,
     /** Nothing is sent while `newConnection` is null. */
     setConnection(newConnection) {
       connection = newConnection;
-      refusalCount = 0;
-      rateLimiter.restartBackoff();
       scheduleDispatch();
     },
     enqueueCommand(lightId, command) {
       jobList.addCommand(lightId, command);
       scheduleDispatch();
-    },
-    /** Resolves with the result of `read(connection)`, which makes one request. */
-    enqueueRead(read, { needsSpareSlot = false } = {}) {
-      scheduleDispatch();
-      return jobList.addRead(read, needsSpareSlot);
     },
     cancelCommands() {
       jobList.cancelCommands();

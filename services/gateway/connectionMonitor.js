@@ -11,10 +11,12 @@ const MIN_RETRY_DELAY_MS = 1000;
 const RETRIES_PER_DISCOVERY = 2;
 
 /**
- * `onConnectionChange` gets each new connection, and null when it closes. `onFailure` follows a loss
- * and each failed attempt. `events` gets 'lost', 'back', 'credentialsRejected' and 'addressChanged'.
+ * `events` gets 'lost', 'back', 'credentialsRejected' and 'addressChanged'. The callbacks:
+ * - `onOpen(connection)`: 'back' waits for its promise.
+ * - `onClose()`: that connection is no longer usable.
+ * - `onFailure()`: after a loss and after each failed attempt.
  */
-export function createConnectionMonitor({ driver, events, onConnectionChange, onFailure }) {
+export function createConnectionMonitor({ driver, events, onOpen, onClose, onFailure }) {
   /** `{ id, host, port, identity, psk }`, or null when there is nothing to connect to. */
   let target = null;
   let connection = null;
@@ -26,7 +28,6 @@ export function createConnectionMonitor({ driver, events, onConnectionChange, on
   let failedRetryCount = 0;
   let discoveryController = null;
   let discoveredGateways = [];
-  let wasRefusing = false;
 
   function emitStatus(newStatus) {
     if (status === newStatus) return;
@@ -39,7 +40,7 @@ export function createConnectionMonitor({ driver, events, onConnectionChange, on
     attemptController?.abort();
     attemptController = null;
     if (!connection) return;
-    onConnectionChange(null);
+    onClose();
     connection.close();
     connection = null;
   }
@@ -65,55 +66,53 @@ export function createConnectionMonitor({ driver, events, onConnectionChange, on
     });
   }
 
-  function handleFailure(error) {
+  function handleFailure() {
     closeSession();
-    wasRefusing = error.code === 'refused';
     const delayMs = attemptStartMs + RETRY_INTERVAL_MS - performance.now();
     retryTimer = setTimeout(retryConnection, Math.max(MIN_RETRY_DELAY_MS, delayMs));
     onFailure();
     emitStatus('lost');
   }
 
-  function handleRejection() {
-    disconnect();
-    onFailure();
-    events.emit('credentialsRejected');
+  function handleConnectError(error, { isRetry, found }) {
+    const isPairedGateway = !found || found.id === target.id;
+    if (error.code === 'rejected' && isPairedGateway) {
+      disconnect();
+      events.emit('credentialsRejected');
+      return;
+    }
+    if (isRetry && !found) failedRetryCount += 1;
+    if (failedRetryCount === RETRIES_PER_DISCOVERY) startDiscovery();
+    handleFailure();
   }
 
-  function handleSuccess(newConnection, found) {
+  async function handleConnection(newConnection, { found }) {
     attemptController = null;
     connection = newConnection;
     target = { ...target, ...found };
-    wasRefusing = false;
     resetDiscovery();
-    onConnectionChange(connection);
+    const opening = onOpen(connection);
     if (found) events.emit('addressChanged', found);
-    emitStatus('back');
+    await opening;
+    if (connection === newConnection) emitStatus('back');
   }
 
-  /** Tries the stored address, or that of the discovered gateway `found`. */
-  async function attemptConnection({ isRetry, found }) {
+  /** `attempt` is `{ isRetry, found }`. A discovered gateway in `found` replaces the address. */
+  function attemptConnection(attempt) {
     closeSession();
     attemptController = new AbortController();
     attemptStartMs = performance.now();
     const { signal } = attemptController;
-    const timeoutMs = isRetry ? RETRY_TIMEOUT_MS : CONNECT_TIMEOUT_MS;
-    let newConnection = null;
-    try {
-      newConnection = await driver.connect({ ...target, ...found }, { timeoutMs, signal });
-      // An overloaded gateway completes a handshake and still refuses every request.
-      if (wasRefusing) await newConnection.listDeviceIds();
-    } catch (error) {
-      newConnection?.close();
-      if (signal.aborted) return;
-      const isOwnGateway = !found || found.id === target.id;
-      if (error.code === 'rejected' && isOwnGateway) return handleRejection();
-      if (isRetry && !found) failedRetryCount += 1;
-      if (failedRetryCount === RETRIES_PER_DISCOVERY) startDiscovery();
-      return handleFailure(error);
-    }
-    if (signal.aborted) newConnection.close();
-    else handleSuccess(newConnection, found);
+    const timeoutMs = attempt.isRetry ? RETRY_TIMEOUT_MS : CONNECT_TIMEOUT_MS;
+    driver.connect({ ...target, ...attempt.found }, { timeoutMs, signal }).then(
+      (newConnection) => {
+        if (signal.aborted) newConnection.close();
+        else handleConnection(newConnection, attempt);
+      },
+      (error) => {
+        if (!signal.aborted) handleConnectError(error, attempt);
+      },
+    );
   }
 
   function retryConnection() {
@@ -121,7 +120,7 @@ export function createConnectionMonitor({ driver, events, onConnectionChange, on
   }
 
   function reconnect() {
-    if (target) attemptConnection({ isRetry: false });
+    if (target) attemptConnection({ isRetry: false, found: discoveredGateways.shift() });
   }
 
   function disconnect() {
@@ -129,7 +128,6 @@ export function createConnectionMonitor({ driver, events, onConnectionChange, on
     resetDiscovery();
     target = null;
     status = null;
-    wasRefusing = false;
   }
 
   return {

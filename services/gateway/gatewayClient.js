@@ -34,10 +34,15 @@ export function createGatewayClient(driver) {
     driver,
     events,
     onFailure: queue.cancelNonUrgentJobs,
-    onConnectionChange(connection) {
+    onOpen(connection) {
       queue.setConnection(connection);
-      if (connection) healthChecks.start();
-      else healthChecks.stop();
+      healthChecks.start();
+      // An overloaded gateway can complete a handshake and still refuse every request.
+      return queue.probeAfterRefusals();
+    },
+    onClose() {
+      queue.setConnection(null);
+      healthChecks.stop();
     },
   });
   let groups = null;
@@ -63,7 +68,7 @@ export function createGatewayClient(driver) {
   function disconnect() {
     monitor.disconnect();
     queue.clearJobs();
-    lightCache.replaceLights([]);
+    lightCache.clear();
     groups = null;
     pendingListing = null;
   }

@@ -4,13 +4,25 @@
  * commands; unreachable bulbs are read until they return; and an idle session is pinged.
  */
 
-const CHECK_INTERVAL_MS = 1000;
+/** At most one check in this time: frequent polling is reported to hang the gateway. */
+const CHECK_INTERVAL_MS = 2000;
 const PING_INTERVAL_MS = 10_000;
 /** The time that the gateway gets to find that a command was not delivered. */
 const DELIVERY_TIMEOUT_MS = 3000;
-/** Per bulb. Frequent polling is reported to hang the gateway. */
 const REACHABLE_READ_INTERVAL_MS = 30_000;
 const UNREACHABLE_READ_INTERVAL_MS = 15_000;
+/** A mode that uses every slot gives one up this often. */
+const SPARE_SLOT_TIMEOUT_MS = 30_000;
+
+/** Returns the light with the earliest due time before `nowMs`, or null. */
+function findMostOverdueLight(lights, computeDueMs, nowMs) {
+  let mostOverdue = { light: null, dueMs: nowMs };
+  for (const light of lights) {
+    const dueMs = computeDueMs(light);
+    if (dueMs < mostOverdue.dueMs) mostOverdue = { light, dueMs };
+  }
+  return mostOverdue.light;
+}
 
 export function createHealthChecks({ enqueueRead, lightCache, rateLimiter }) {
   /** By light id: the time of the first write since the bulb was last read, and of that read. */
@@ -21,21 +33,24 @@ export function createHealthChecks({ enqueueRead, lightCache, rateLimiter }) {
   let startMs = 0;
   let timer = null;
 
-  function computeReadDueMs({ id, reachable }) {
-    if (!reachable) return (readMsById.get(id) ?? startMs) + UNREACHABLE_READ_INTERVAL_MS;
-    return Math.max(
-      (writeMsById.get(id) ?? Infinity) + DELIVERY_TIMEOUT_MS,
-      (readMsById.get(id) ?? -Infinity) + REACHABLE_READ_INTERVAL_MS,
+  function findUnreachableLightToRead(nowMs) {
+    const lights = lightCache.getLights().filter(({ reachable }) => !reachable);
+    // However many they are, they take at most every second check.
+    const intervalMs = Math.max(
+      UNREACHABLE_READ_INTERVAL_MS,
+      2 * CHECK_INTERVAL_MS * lights.length,
     );
+    const computeDueMs = ({ id }) => (readMsById.get(id) ?? startMs) + intervalMs;
+    return findMostOverdueLight(lights, computeDueMs, nowMs);
   }
 
-  function findMostOverdueLightId(nowMs) {
-    let mostOverdue = { lightId: null, dueMs: nowMs };
-    for (const light of lightCache.getLights()) {
-      const dueMs = computeReadDueMs(light);
-      if (dueMs < mostOverdue.dueMs) mostOverdue = { lightId: light.id, dueMs };
-    }
-    return mostOverdue.lightId;
+  function findWrittenLightToRead(nowMs) {
+    const computeDueMs = ({ id }) =>
+      Math.max(
+        (writeMsById.get(id) ?? Infinity) + DELIVERY_TIMEOUT_MS,
+        (readMsById.get(id) ?? -Infinity) + REACHABLE_READ_INTERVAL_MS,
+      );
+    return findMostOverdueLight(lightCache.getLights(), computeDueMs, nowMs);
   }
 
   async function refreshLight(connection, lightId) {
@@ -48,7 +63,7 @@ export function createHealthChecks({ enqueueRead, lightCache, rateLimiter }) {
   async function sendCheck(read) {
     isChecking = true;
     // The queue itself reports a lost connection, and a later check repeats a refused one.
-    await enqueueRead(read, { needsSpareSlot: true }).catch(() => {});
+    await enqueueRead(read, { spareSlotTimeoutMs: SPARE_SLOT_TIMEOUT_MS }).catch(() => {});
     isChecking = false;
   }
 
@@ -57,10 +72,10 @@ export function createHealthChecks({ enqueueRead, lightCache, rateLimiter }) {
     if (isChecking || isIdleInBackground) return;
 
     const nowMs = performance.now();
-    const lightId = findMostOverdueLightId(nowMs);
+    const light = findUnreachableLightToRead(nowMs) ?? findWrittenLightToRead(nowMs);
     const idleMs = nowMs - Math.max(startMs, rateLimiter.getLastSlotMs());
-    if (lightId !== null) {
-      sendCheck((connection) => refreshLight(connection, lightId));
+    if (light) {
+      sendCheck((connection) => refreshLight(connection, light.id));
     } else if (isForeground && idleMs > PING_INTERVAL_MS - CHECK_INTERVAL_MS) {
       sendCheck((connection) => connection.ping());
     }

@@ -1,15 +1,11 @@
-/**
- * The order of the command queue: urgent jobs first, then round robin, and last the jobs that only
- * use a spare slot, which is one that no other job and no announced command needs.
- */
+/** The order of the command queue: by priority, and round robin within a priority. */
+import { JOB_PRIORITY } from './jobPriority';
 import { LightJob } from './lightJob';
 import { LIGHT_INTERVAL_MS } from './rateLimiter';
 import { ReadJob } from './readJob';
 
 /** How long a slot stays reserved for an announced command that has not arrived. */
 const RESERVATION_TIMEOUT_MS = 100;
-/** A mode that leaves no spare slot gives one up to a read this often. */
-const SPARE_SLOT_TIMEOUT_MS = 30_000;
 
 export function createJobList({ lightCache, rateLimiter, onLightFailure }) {
   /** By light id. A job outlives its command, because it knows when the bulb is ready again. */
@@ -21,7 +17,7 @@ export function createJobList({ lightCache, rateLimiter, onLightFailure }) {
     const nowMs = performance.now();
     let busyCount = 0;
     for (const job of lightJobs.values()) {
-      if (job.isPending || job.colorFadeEndMs > nowMs) busyCount += 1;
+      if (job.isPending || job.history.colorFadeEndMs > nowMs) busyCount += 1;
     }
     return rateLimiter.computeFadeStepMs(busyCount);
   }
@@ -36,18 +32,18 @@ export function createJobList({ lightCache, rateLimiter, onLightFailure }) {
     if (job.isPending) pendingJobs.add(job);
   }
 
-  function addRead(read, needsSpareSlot) {
-    const job = new ReadJob(read, needsSpareSlot);
+  function addRead(read, options) {
+    const job = new ReadJob(read, options);
     pendingJobs.add(job);
     return job.result;
   }
 
-  function findEarliestJob(earliestMs, needsSpareSlot) {
+  function findEarliestJob(earliestMs, { isSpare }) {
     let next = { job: null, startMs: Infinity };
     for (const job of pendingJobs) {
-      if (job.needsSpareSlot !== needsSpareSlot) continue;
+      if ((job.priority === JOB_PRIORITY.spare) !== isSpare) continue;
       const startMs = Math.max(earliestMs, job.dueMs);
-      const winsTie = startMs === next.startMs && job.isUrgent && !next.job.isUrgent;
+      const winsTie = startMs === next.startMs && job.priority > next.job.priority;
       if (startMs < next.startMs || winsTie) next = { job, startMs };
     }
     return next;
@@ -55,8 +51,8 @@ export function createJobList({ lightCache, rateLimiter, onLightFailure }) {
 
   /** Returns `{ job, startMs }`, with a null job if none is pending. */
   function selectNextJob(earliestMs) {
-    const regular = findEarliestJob(earliestMs, false);
-    const spare = findEarliestJob(earliestMs, true);
+    const regular = findEarliestJob(earliestMs, { isSpare: false });
+    const spare = findEarliestJob(earliestMs, { isSpare: true });
     if (!spare.job) return regular;
 
     const durationMs = Math.max(LIGHT_INTERVAL_MS, rateLimiter.getTiming().replyTimeMs ?? 0);
@@ -70,18 +66,18 @@ export function createJobList({ lightCache, rateLimiter, onLightFailure }) {
 
   /** Moves the job to the end, or removes it if it is done. An urgent job keeps its position. */
   function finishTurn(job) {
-    if (!job.isUrgent) pendingJobs.delete(job);
+    if (job.priority !== JOB_PRIORITY.urgent) pendingJobs.delete(job);
     if (job.isPending) pendingJobs.add(job);
+    promoteOverdueRead();
   }
 
+  /** Lets a read that found no spare slot go next, though never in the middle of a beat. */
   function promoteOverdueRead() {
-    const overdueMs = performance.now() - SPARE_SLOT_TIMEOUT_MS;
-    for (const job of pendingJobs) {
-      if (job instanceof ReadJob && job.needsSpareSlot && job.dueMs < overdueMs) {
-        job.needsSpareSlot = false;
-        finishTurn(job);
-      }
-    }
+    const jobs = [...pendingJobs];
+    if (jobs.some((job) => job.canExpire)) return;
+    const nowMs = performance.now();
+    const overdueRead = jobs.find((job) => job instanceof ReadJob && job.overdueMs <= nowMs);
+    if (overdueRead) overdueRead.priority = JOB_PRIORITY.overdue;
   }
 
   /** Cancels the jobs that match `predicate`. A cancelled read rejects with `error`. */
@@ -98,10 +94,13 @@ export function createJobList({ lightCache, rateLimiter, onLightFailure }) {
     addRead,
     selectNextJob,
     finishTurn,
-    promoteOverdueRead,
     hasPendingCommand: () => [...lightJobs.values()].some((job) => job.isPending),
-    cancelCommands: () => cancelJobs((job) => job instanceof LightJob),
-    cancelNonUrgentJobs: (error) => cancelJobs((job) => !job.isUrgent, error),
+    cancelCommands() {
+      cancelJobs((job) => job instanceof LightJob);
+    },
+    cancelNonUrgentJobs(error) {
+      cancelJobs((job) => job.priority !== JOB_PRIORITY.urgent, error);
+    },
     clearJobs(error) {
       cancelJobs(() => true, error);
       lightJobs.clear();

@@ -48,5 +48,9 @@ export function createLightCache({ onChange, onWrite }) {
     replaceLights(newLights) {
       lights = new Map(newLights.map((light) => [light.id, light]));
     },
+    clear() {
+      lights.clear();
+      settledMsById.clear();
+    },
   };
 }

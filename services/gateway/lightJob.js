@@ -2,9 +2,11 @@
  * One bulb's job in the command queue. It holds only the newest command, which bounds the queue.
  * The command is planned when its turn comes, because only then is the bulb's state known.
  */
-import { hasColor, isInstantOff, isSwitchingOn, mergeCommands } from './lightCommand';
-import { FADE_MARGIN_MS, planRequests } from './planRequests';
+import { JOB_PRIORITY } from './jobPriority';
+import { isInstantOff, isSwitchingOn, mergeCommands } from './lightCommand';
+import { planRequests } from './planRequests';
 import { LIGHT_INTERVAL_MS } from './rateLimiter';
+import { WriteHistory } from './writeHistory';
 
 const EXPIRY_MS = 250;
 const MAX_REFUSAL_COUNT = 3;
@@ -18,12 +20,7 @@ export class LightJob {
   deferredColor = null;
   /** When the mode has announced its next command. */
   nextCommandMs = -Infinity;
-  lastSlotMs = -Infinity;
-  /** The end of the last color fade, with its margin. */
-  colorFadeEndMs = -Infinity;
-  /** The cached brightness is not trusted during a brightness fade or after a write without reply. */
-  uncertainUntilMs = -Infinity;
-  deferralCount = 0;
+  history = new WriteHistory();
   refusalCount = 0;
 
   constructor(lightId, { lightCache, getFadeStepMs, onFailure }) {
@@ -33,30 +30,36 @@ export class LightJob {
     this.onFailure = onFailure;
   }
 
+  get light() {
+    return this.lightCache.getLight(this.lightId);
+  }
+
   get isPending() {
     return this.pending !== null;
   }
 
-  get isUrgent() {
-    return Boolean(this.pending?.command.isUrgent);
+  get canExpire() {
+    return Boolean(this.pending?.command.expires && !this.pending.remainingRequests);
   }
 
-  /** Only the first request of a beat is on the beat. The others wait for a spare slot. */
-  get needsSpareSlot() {
-    return Boolean(this.pending.command.expires && this.pending.remainingRequests);
+  get priority() {
+    const { isUrgent, expires } = this.pending?.command ?? {};
+    if (isUrgent) return JOB_PRIORITY.urgent;
+    // Only the first request of a beat is on the beat.
+    return expires && !this.canExpire ? JOB_PRIORITY.spare : JOB_PRIORITY.regular;
   }
 
   get dueMs() {
     const { command, queuedMs, remainingRequests } = this.pending;
-    const limitMs = Math.max(queuedMs, this.lastSlotMs + LIGHT_INTERVAL_MS);
+    const limitMs = Math.max(queuedMs, this.history.lastSlotMs + LIGHT_INTERVAL_MS);
     const interruptsFade = !remainingRequests && isInstantOff(command);
-    return interruptsFade ? limitMs : Math.max(limitMs, this.colorFadeEndMs);
+    return interruptsFade ? limitMs : Math.max(limitMs, this.history.colorFadeEndMs);
   }
 
   setCommand(newCommand) {
     const previous = this.pending?.command;
     let command = mergeCommands(previous, newCommand);
-    const isOff = previous?.on === false || !this.lightCache.getLight(this.lightId).on;
+    const isOff = previous?.on === false || !this.light.on;
     if (isSwitchingOn(command)) {
       command = mergeCommands(this.deferredColor, command);
       this.deferredColor = null;
@@ -79,11 +82,12 @@ export class LightJob {
     this.nextCommandMs = -Infinity;
   }
 
-  /** Returns the requests to send, or none if the command expired or changes nothing. */
+  /** Returns the requests to send, or none if the command is of no use any more. */
   prepareRequests(nowMs) {
-    const { command, queuedMs, remainingRequests } = this.pending;
-    const isExpired = command.expires && !remainingRequests && nowMs - queuedMs > EXPIRY_MS;
-    const requests = isExpired ? [] : (remainingRequests ?? this.planCommand(nowMs));
+    const { queuedMs, remainingRequests } = this.pending;
+    const isExpired = this.canExpire && nowMs - queuedMs > EXPIRY_MS;
+    const isSkipped = isExpired || !this.light?.reachable;
+    const requests = isSkipped ? [] : (remainingRequests ?? this.planCommand(nowMs));
     if (requests.length === 0) this.pending = isExpired ? this.fallback : null;
     this.fallback = null;
     return requests;
@@ -92,20 +96,11 @@ export class LightJob {
   planCommand(nowMs) {
     const { command, queuedMs } = this.pending;
     // Time spent waiting for the last fade comes off this one, so that a late bulb catches up.
-    const waitedMs = Math.max(0, this.colorFadeEndMs - queuedMs);
-    const requests = planRequests(
+    const waitedMs = Math.max(0, this.history.colorFadeEndMs - queuedMs);
+    return planRequests(
       { ...command, nextCommandInMs: (command.nextCommandInMs ?? Infinity) - waitedMs },
-      {
-        ...this.lightCache.getLight(this.lightId),
-        isColorFading: nowMs < this.colorFadeEndMs,
-        isUncertain: nowMs < this.uncertainUntilMs,
-        deferralCount: this.deferralCount,
-        fadeStepMs: this.getFadeStepMs(),
-      },
+      { ...this.light, ...this.history.getLightState(nowMs), fadeStepMs: this.getFadeStepMs() },
     );
-    const defersBrightness = requests.findIndex(({ bri }) => bri !== undefined) > 0;
-    this.deferralCount = defersBrightness ? this.deferralCount + 1 : 0;
-    return requests;
   }
 
   /** Returns the promise of one request, or null if there was nothing to send. */
@@ -116,21 +111,9 @@ export class LightJob {
 
   async writeFirstRequest(connection, slotMs, [request, ...remainingRequests]) {
     const { pending } = this;
-    const { bri, fadeMs = 0 } = request;
-    const fadesColor = fadeMs > 0 && hasColor(request);
-    this.lastSlotMs = slotMs;
-    if (fadesColor) this.colorFadeEndMs = slotMs + fadeMs + FADE_MARGIN_MS;
-    if (bri !== undefined) this.uncertainUntilMs = Infinity;
-
+    this.history.recordWrite({ request, remainingRequests, slotMs, light: this.light });
     await connection.writeLight(this.lightId, request);
-
-    // After a retransmission, the fade began with the reply and not with the slot.
-    const fadeEndMs = performance.now() + fadeMs;
-    if (fadesColor) this.colorFadeEndMs = Math.max(this.colorFadeEndMs, fadeEndMs);
-    if (bri !== undefined) {
-      this.uncertainUntilMs = fadeEndMs;
-      this.deferralCount = 0;
-    }
+    this.history.recordReply(request);
     this.refusalCount = 0;
     pending.remainingRequests = remainingRequests;
     if (this.pending === pending && remainingRequests.length === 0) this.pending = null;

@@ -47,9 +47,9 @@ function planColorFadeAndBrightness(command, color, light) {
   const brightnessRequest = { bri, fadeMs: 0 };
   if (!expires) return [brightnessRequest, ...planColorFade(color, fadeMs, nextCommandInMs, light)];
 
-  // On a beat the color goes first. A brightness that missed its slot gets a shorter fade before it.
   if (light.deferralCount >= MAX_BRIGHTNESS_DEFERRALS) return [{ ...brightnessRequest, ...color }];
-  const availableMs = nextCommandInMs - (light.deferralCount > 0 ? LIGHT_INTERVAL_MS : 0);
+  // On a beat the color goes first, and its fade leaves room for the brightness before the next beat.
+  const availableMs = nextCommandInMs - LIGHT_INTERVAL_MS;
   return [...planColorFade(color, fadeMs, availableMs, light), brightnessRequest];
 }
 
@@ -66,7 +66,8 @@ function planChange(command, light) {
 
 function createOnRequest(command, light) {
   const { min, max } = BRIGHTNESS_RANGE;
-  const bri = command.bri ?? (light.brightness > min ? light.brightness : max);
+  const usableBrightness = [light.brightness, light.lastLitBrightness].find((value) => value > min);
+  const bri = command.bri ?? usableBrightness ?? max;
   return { on: true, bri: Math.max(bri, min), ...selectColor(command, light), fadeMs: 0 };
 }
 
@@ -95,7 +96,8 @@ function planRestore(command, light) {
 /**
  * Returns the requests for `command`, in order. `lightState` is the cached Light and:
  * - `isColorFading`: a color fade may still be running.
- * - `isUncertain`: the bulb may not have the cached brightness.
+ * - `isUncertain`: the bulb may not be in the cached state.
+ * - `lastLitBrightness`: the brightness before the last fade or sharp off, if any.
  * - `deferralCount`: the consecutive beats whose brightness request was never sent.
  * - `fadeStepMs`: the shortest step of a long fade.
  */

@@ -20,12 +20,7 @@ export function createRateLimiter() {
   let backoffEndMs = -Infinity;
   let replyTimeMs = null;
 
-  function restartBackoff() {
-    backoffEndMs = performance.now() + backoffMs;
-  }
-
   return {
-    restartBackoff,
     getLastSlotMs: () => lastSlotMs,
     getNextSlotMs: () => Math.max(lastSlotMs + requestIntervalMs, backoffEndMs),
     getTiming: () => ({ requestIntervalMs, lightIntervalMs: LIGHT_INTERVAL_MS, replyTimeMs }),
@@ -44,7 +39,7 @@ export function createRateLimiter() {
     },
     recordRefusal() {
       backoffMs = clampToRange(backoffMs * 2, BACKOFF_RANGE_MS);
-      restartBackoff();
+      backoffEndMs = performance.now() + backoffMs;
     },
   };
 }

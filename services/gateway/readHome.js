@@ -1,5 +1,8 @@
 /** Reads every bulb and group, one request each. An error reply affects only its own resource. */
 
+/** The user is waiting, so a mode that leaves no spare slot soon has to give one up. */
+const READ_OPTIONS = { spareSlotTimeoutMs: 500 };
+
 /** Resolves with `fallback` if the gateway refuses the read, and with null if the id is gone. */
 async function recoverRead(reply, fallback) {
   try {
@@ -11,10 +14,9 @@ async function recoverRead(reply, fallback) {
   }
 }
 
-/** The gateway lists ids in no fixed order, so they are sorted to keep the list stable. */
 async function readResources(ids, readResource, getFallback) {
   const resources = [];
-  for (const id of [...ids].sort((first, second) => first - second)) {
+  for (const id of ids) {
     const resource = await recoverRead(readResource(id), getFallback(id));
     if (resource) resources.push(resource);
   }
@@ -23,21 +25,23 @@ async function readResources(ids, readResource, getFallback) {
 
 async function readLights(enqueueRead, lightCache) {
   async function readLight(id) {
-    const reading = await enqueueRead((connection) => connection.readLight(id));
+    const reading = await enqueueRead((connection) => connection.readLight(id), READ_OPTIONS);
     // Applied at once: a running mode makes it stale before the listing ends.
     if (reading) lightCache.applyRead(reading);
     return reading;
   }
-  const ids = await enqueueRead((connection) => connection.listDeviceIds());
+  const ids = await enqueueRead((connection) => connection.listDeviceIds(), READ_OPTIONS);
   return readResources(ids, readLight, lightCache.getLight);
 }
 
 async function readGroups(enqueueRead, previousGroups) {
   async function readGroup(id) {
-    const group = await enqueueRead((connection) => connection.readGroup(id));
+    const group = await enqueueRead((connection) => connection.readGroup(id), READ_OPTIONS);
     return group && { id, name: group.name, lightIds: group.deviceIds };
   }
-  const ids = await recoverRead(enqueueRead((connection) => connection.listGroupIds()));
+  const ids = await recoverRead(
+    enqueueRead((connection) => connection.listGroupIds(), READ_OPTIONS),
+  );
   if (!ids) return previousGroups;
   return readResources(ids, readGroup, (id) => previousGroups.find((group) => group.id === id));
 }
