@@ -6,6 +6,10 @@ const MARGIN_DB_PER_SENSITIVITY_STEP = 0.1;
 /** One second of 50 ms frames. */
 const AVERAGED_FRAME_COUNT = 20;
 
+export function computeMarginDb(sensitivity) {
+  return BASE_MARGIN_DB - sensitivity * MARGIN_DB_PER_SENSITIVITY_STEP;
+}
+
 export function createBeatDetector() {
   let recentLevelsDb = [];
   let wasAboveThreshold = false;
@@ -13,8 +17,7 @@ export function createBeatDetector() {
   /** Takes each frame's level. A level below silenceDb is never a beat. */
   function detectBeat(levelDb, { sensitivity, silenceDb }) {
     const meanLevelDb = recentLevelsDb.length > 0 ? computeMean(recentLevelsDb) : levelDb;
-    const marginDb = BASE_MARGIN_DB - sensitivity * MARGIN_DB_PER_SENSITIVITY_STEP;
-    const changeThresholdDb = Math.max(meanLevelDb + marginDb, silenceDb);
+    const changeThresholdDb = Math.max(meanLevelDb + computeMarginDb(sensitivity), silenceDb);
     const isAboveThreshold = levelDb > changeThresholdDb;
     const isBeat = isAboveThreshold && !wasAboveThreshold;
 

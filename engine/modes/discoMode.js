@@ -7,6 +7,7 @@ import { createBrightnessMapper } from './disco/brightnessMapper';
 import { createBurstTrigger } from './disco/burstTrigger';
 import { MIN_CHANGE_INTERVAL_MS } from './disco/changeLimiter';
 import { createLightOutput } from './disco/lightOutput';
+import { createSilenceDimmer } from './disco/silenceDimmer';
 import { createStatusReporter } from './statusReporter';
 
 /**
@@ -33,6 +34,7 @@ export function startDiscoMode({
   const silenceDetector = createSilenceDetector();
   const brightnessMapper = createBrightnessMapper();
   const burstTrigger = createBurstTrigger();
+  const silenceDimmer = createSilenceDimmer(gateway);
   const lightOutput = createLightOutput({ gateway, random, getConfig });
   const statusReporter = createStatusReporter(onStatus);
   const scheduler = createBeatScheduler({
@@ -85,7 +87,7 @@ export function startDiscoMode({
     // The last change may be ahead of a beat that is about to end the silence.
     if (performance.now() - lastAudibleChangeTimeMs < MIN_CHANGE_INTERVAL_MS) return;
     if (isBurst) cancelBurst();
-    lightOutput.dimLights();
+    silenceDimmer.dimNextLights(config);
   }
 
   function handleFrame({ levelDb, beatGrid }) {

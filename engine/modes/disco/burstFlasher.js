@@ -8,7 +8,9 @@ import {
   countRequestsWithin,
 } from './requestBudget';
 
-export function createBurstFlasher({ gateway, getConfig, takeLights, sendSnap }) {
+const SHARP_OFF = { on: false, fadeMs: 0 };
+
+export function createBurstFlasher({ gateway, getConfig, takeLights, sendNextColor }) {
   let flashingIds = [];
   let offTimer;
 
@@ -24,16 +26,19 @@ export function createBurstFlasher({ gateway, getConfig, takeLights, sendSnap })
         Math.min(countLightsPerChange(timing), countRequestsWithin(periodMs / 2, timing)),
       );
     }
-    flashingIds.forEach((lightId) => sendSnap(lightId, bri, { expires: true }));
 
     // An earlier off command would replace an on command that is still queued.
     const litDurationMs = Math.max(
       flashingIds.length * computeRequestSpacingMs(timing),
       timing.lightIntervalMs,
     );
+    const onOptions = { expires: true, nextCommandInMs: litDurationMs };
+    const offOptions = { nextCommandInMs: periodMs - litDurationMs };
+
+    flashingIds.forEach((lightId) => sendNextColor(lightId, { bri, fadeMs: 0 }, onOptions));
     clearTimeout(offTimer);
     offTimer = setTimeout(() => {
-      getFlashingIds().forEach((lightId) => gateway.setLight(lightId, { on: false, fadeMs: 0 }));
+      getFlashingIds().forEach((lightId) => gateway.setLight(lightId, SHARP_OFF, offOptions));
     }, litDurationMs);
   }
 
@@ -45,5 +50,5 @@ export function createBurstFlasher({ gateway, getConfig, takeLights, sendSnap })
     return darkIds;
   }
 
-  return { sendFlash, releaseLights };
+  return { sendFlash, releaseLights, stop: () => clearTimeout(offTimer) };
 }

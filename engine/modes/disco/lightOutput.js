@@ -1,36 +1,28 @@
-/** Turns each light change into commands for as many bulbs as the gateway can take. */
+/**
+ * Turns each light change into commands for as many bulbs as the gateway can take. Each command
+ * announces the next change (`nextCommandInMs`), so that the queue keeps that slot free.
+ */
 import { selectRandomItem } from '../../../utils/random';
 import { createRoundRobin } from '../roundRobin';
 import { createBurstFlasher } from './burstFlasher';
 import { createColorSequence } from './colorSequence';
 import { countLightsPerChange } from './requestBudget';
-import { createSilenceDimmer } from './silenceDimmer';
-import { createSmoothTransition } from './smoothTransition';
+import { planSmoothTransition } from './smoothTransition';
 
 const MIX_TRANSITIONS = ['smooth', 'snap'];
 
 export function createLightOutput({ gateway, random, getConfig }) {
   const roundRobin = createRoundRobin();
   const colorSequence = createColorSequence();
-  const silenceDimmer = createSilenceDimmer(gateway);
-  const burstFlasher = createBurstFlasher({ gateway, getConfig, takeLights, sendSnap });
-  const smoothTransition = createSmoothTransition({
-    gateway,
-    getConfig,
-    takeLights,
-    selectNextColor,
-  });
+  const burstFlasher = createBurstFlasher({ gateway, getConfig, takeLights, sendNextColor });
 
   function takeLights(lightCount) {
     return roundRobin.takeNext(getConfig().lightIds, lightCount);
   }
 
-  function selectNextColor(lightId) {
-    return colorSequence.selectNextColor(lightId, getConfig());
-  }
-
-  function sendSnap(lightId, bri, options) {
-    gateway.setLight(lightId, { on: true, bri, ...selectNextColor(lightId), fadeMs: 0 }, options);
+  function sendNextColor(lightId, fields, options) {
+    const color = colorSequence.selectNextColor(lightId, getConfig());
+    gateway.setLight(lightId, { on: true, ...color, ...fields }, options);
   }
 
   function selectTransition() {
@@ -38,41 +30,32 @@ export function createLightOutput({ gateway, random, getConfig }) {
     return transition === 'mix' ? selectRandomItem(MIX_TRANSITIONS, random) : transition;
   }
 
-  /** Lights the bulbs of a strobe burst again, with commands that never expire. Returns their count. */
-  function relightFlashedLights(bri) {
+  /** Lights the bulbs of a strobe burst again, in commands that never expire. Returns the count. */
+  function relightFlashedLights(bri, nextCommandInMs) {
     const darkIds = burstFlasher.releaseLights();
-    darkIds.forEach((lightId) => sendSnap(lightId, bri, { expires: false }));
+    darkIds.forEach((lightId) => sendNextColor(lightId, { bri, fadeMs: 0 }, { nextCommandInMs }));
     return darkIds.length;
   }
 
-  /** `change` is `{ bri, periodMs, beatCount, isBurst }`. */
-  function sendChange(change) {
-    smoothTransition.cancelBrightness();
-    if (change.isBurst && getConfig().settings.autoStyle === 'strobe') {
-      burstFlasher.sendFlash(change);
+  function sendChange({ bri, periodMs, beatCount, isBurst }) {
+    const { settings } = getConfig();
+    if (isBurst && settings.autoStyle === 'strobe') {
+      burstFlasher.sendFlash({ bri, periodMs });
       return;
     }
 
-    const relitCount = relightFlashedLights(change.bri);
+    const nextCommandInMs = periodMs * beatCount;
+    const relitCount = relightFlashedLights(bri, nextCommandInMs);
     if (relitCount > 0) return;
 
-    if (change.isBurst || selectTransition() === 'snap') {
-      const lightIds = takeLights(countLightsPerChange(gateway.getTiming()));
-      lightIds.forEach((lightId) => sendSnap(lightId, change.bri, { expires: true }));
-    } else {
-      smoothTransition.sendChange(change);
-    }
+    const isSmooth = !isBurst && selectTransition() === 'smooth';
+    takeLights(countLightsPerChange(gateway.getTiming())).forEach((lightId) => {
+      const fields = isSmooth
+        ? planSmoothTransition(gateway.getLight(lightId), { bri, periodMs }, settings)
+        : { bri, fadeMs: 0 };
+      sendNextColor(lightId, fields, { expires: true, nextCommandInMs });
+    });
   }
 
-  function dimLights() {
-    smoothTransition.cancelBrightness();
-    silenceDimmer.dimNextLights(getConfig());
-  }
-
-  function stop() {
-    smoothTransition.cancelBrightness();
-    burstFlasher.releaseLights();
-  }
-
-  return { sendChange, relightFlashedLights, dimLights, stop };
+  return { sendChange, relightFlashedLights, stop: burstFlasher.stop };
 }
