@@ -23,27 +23,30 @@ function computeDiameter(bulbCount) {
 export default function HangingBulb({ index, bulbCount, stageHeight, color, glow }) {
   const gradientId = useId();
   const diameter = computeDiameter(bulbCount);
+  const wallGlowRadius = diameter * 0.7 + stageHeight * 0.18;
   const top = stageHeight * CENTER_HEIGHTS[index] - diameter / 2;
   const left = `${((index + 0.85) / (bulbCount + 0.7)) * 100}%`;
   const column = { left, width: diameter, marginLeft: -diameter / 2 };
   const circle = { width: diameter, height: diameter, borderRadius: diameter / 2 };
 
   const wallGlowStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(glow.get(), [0, 1], [0.14, 0.7]),
+    opacity: interpolate(glow.get(), [0, 1], [0.16, 0.72]),
     boxShadow: [
       {
         offsetX: 0,
         offsetY: stageHeight * 0.14,
-        blurRadius: diameter * 2.4,
-        spreadDistance: diameter * 1.4,
+        blurRadius: wallGlowRadius * 1.5,
+        spreadDistance: wallGlowRadius - diameter / 2,
         color: color.get(),
       },
     ],
   }));
   const litGlassStyle = useAnimatedStyle(() => ({
-    opacity: Math.sqrt(glow.get()),
+    opacity: interpolate(glow.get(), [0, 0.3, 1], [0, 0.85, 1]),
     backgroundColor: color.get(),
-    boxShadow: [{ offsetX: 0, offsetY: 0, blurRadius: diameter * 0.7, color: color.get() }],
+    boxShadow: [
+      { offsetX: 0, offsetY: 0, blurRadius: diameter * 0.8, spreadDistance: 2, color: color.get() },
+    ],
   }));
 
   return (
@@ -53,7 +56,7 @@ export default function HangingBulb({ index, bulbCount, stageHeight, color, glow
         <View style={styles.cord} />
         <View style={[styles.socket, { width: diameter * 0.36, height: diameter * 0.26 }]} />
         <View style={[styles.glass, circle]}>
-          <Animated.View style={[circle, litGlassStyle]}>
+          <Animated.View testID="lit-glass" style={[circle, litGlassStyle]}>
             <Svg width={diameter} height={diameter}>
               <Defs>
                 <RadialGradient id={gradientId}>

@@ -17,7 +17,7 @@ import { MAX_BULB_COUNT } from './HangingBulb';
 import IconTile from './IconTile';
 import LiveBulb from './LiveBulb';
 
-const DEFAULT_HEIGHT = 188;
+const DEFAULT_HEIGHT = 184;
 
 export default function LightPreview({ mode, height = DEFAULT_HEIGHT, children }) {
   const lightIds = useSelector(selectActiveLightIds);

@@ -62,7 +62,7 @@ export default function TabScreen({ title, subtitle, mode, footer, refreshContro
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
-  header: { ...contentColumn, gap: spacing.md, paddingVertical: spacing.md },
+  header: { ...contentColumn, gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.md },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
   content: { ...contentColumn, flexGrow: 1, gap: spacing.md, paddingBottom: spacing.lg },

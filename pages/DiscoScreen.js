@@ -12,24 +12,16 @@ import TempoCard from '../components/disco/TempoCard';
 import LightPreview from '../components/LightPreview';
 import ModeButton from '../components/ModeButton';
 import TabScreen from '../components/TabScreen';
+import useModeSubtitle from '../hooks/useModeSubtitle';
 import { translate } from '../i18n';
-import { selectActiveLightIds, selectModeTheme } from '../store/selectors';
 import { showWarningIfNeeded } from '../store/thunks/sessionThunks';
-import { joinDetails } from '../utils/format';
 
 /** Leaves room for the tap button under a microphone notice. */
 const COMPACT_PREVIEW_HEIGHT = 132;
 
-function selectSubtitle(state) {
-  return joinDetails([
-    translate('common.lightCount', { count: selectActiveLightIds(state).length }),
-    selectModeTheme(state, 'disco')?.name ?? translate('colorSource.range'),
-  ]);
-}
-
 export default function DiscoScreen() {
   const dispatch = useDispatch();
-  const subtitle = useSelector(selectSubtitle);
+  const subtitle = useModeSubtitle('disco', translate('colorSource.range'));
   const isRunning = useSelector((state) => state.session.mode === 'disco');
   const microphoneProblem = useSelector(selectMicrophoneProblem);
   const canListen = microphoneProblem === null || microphoneProblem === 'undetermined';

@@ -2,23 +2,17 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { PERCENT_RANGE } from '../../constants/limits';
-import { COLOR_SOURCES } from '../../constants/options';
 import useDiscoSetting from '../../hooks/useDiscoSetting';
 import { translate } from '../../i18n';
 import { selectThemeById } from '../../store/selectors';
 import { updateDiscoSettings } from '../../store/slices/settingsSlices';
 import { formatPercent } from '../../utils/format';
 import Card from '../Card';
+import ColorSourceControl from '../ColorSourceControl';
 import HueRangeControl from '../HueRangeControl';
 import Section from '../Section';
-import SegmentedControl from '../SegmentedControl';
 import SliderRow from '../SliderRow';
 import ThemePicker from '../ThemePicker';
-
-const SOURCE_OPTIONS = COLOR_SOURCES.map((value) => ({
-  value,
-  label: translate(`colorSource.${value}`),
-}));
 
 export default function ColorsSection() {
   const dispatch = useDispatch();
@@ -38,12 +32,7 @@ export default function ColorsSection() {
   return (
     <Section title={translate('disco.colors')}>
       <Card>
-        <SegmentedControl
-          label={translate('colorSource.label')}
-          options={SOURCE_OPTIONS}
-          value={themeId === null ? 'range' : 'theme'}
-          onChange={selectSource}
-        />
+        <ColorSourceControl value={themeId === null ? 'range' : 'theme'} onChange={selectSource} />
         {themeId === null ? (
           <HueRangeControl
             hueStart={hueStart}

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Easing, useDerivedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { colors, spacing } from '../../constants/tokens';
+import { computeMarginDb } from '../../engine/audio/beatDetector';
 import useLiveEvent from '../../hooks/useLiveEvent';
 import { translate } from '../../i18n';
 import { selectIsListening } from './discoSelectors';
@@ -21,7 +22,7 @@ const LEVEL_TIMING = { duration: 70, easing: Easing.linear };
 
 export default function LevelMeter({ sensitivity, silenceDb }) {
   const isListening = useSelector(selectIsListening);
-  const idleThresholdDb = Math.max(silenceDb, TYPICAL_LEVEL_DB + 12 - sensitivity * 0.1);
+  const idleThresholdDb = Math.max(silenceDb, TYPICAL_LEVEL_DB + computeMarginDb(sensitivity));
   const levelDb = useSharedValue(EMPTY_LEVEL_DB);
   const changeThresholdDb = useSharedValue(idleThresholdDb);
   const silenceThresholdDb = useDerivedValue(() => silenceDb);

@@ -2,6 +2,7 @@
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { convertBpmToPeriodMs } from '../../engine/audio/tapTempo';
+import { createMetronome } from '../../engine/modes/disco/metronome';
 import useBlink from '../../hooks/useBlink';
 import useIsScreenVisible from '../../hooks/useIsScreenVisible';
 import useLiveEvent from '../../hooks/useLiveEvent';
@@ -20,19 +21,9 @@ export default function TempoLed() {
 
   useEffect(() => {
     if (!isVisible || tempoSource !== 'tapped') return undefined;
-    const periodMs = convertBpmToPeriodMs(tapBpm);
-    let timer;
-
-    // Each delay is measured from the last tap, so timer errors do not add up.
-    function handleBeat() {
-      triggerBlink();
-      const elapsedMs = performance.now() - lastTapTimeMs;
-      const nextBeatIndex = Math.round(elapsedMs / periodMs) + 1;
-      timer = setTimeout(handleBeat, nextBeatIndex * periodMs - elapsedMs);
-    }
-
-    handleBeat();
-    return () => clearTimeout(timer);
+    const metronome = createMetronome(triggerBlink);
+    metronome.followGrid({ periodMs: convertBpmToPeriodMs(tapBpm), beatTimeMs: lastTapTimeMs }, 0);
+    return metronome.stop;
   }, [isVisible, lastTapTimeMs, tapBpm, tempoSource, triggerBlink]);
 
   return <Led intensity={intensity} size={12} />;

@@ -28,7 +28,7 @@ export default function TempoRow() {
           style={styles.reading}
         >
           <AppText variant="display" color={bpm ? 'textPrimary' : 'textMuted'}>
-            {bpm ?? translate('disco.tempo.placeholder')}
+            {bpm ?? 0}
           </AppText>
           <View style={styles.unit}>
             <AppText variant="bodyStrong" color="textSecondary">

@@ -71,7 +71,7 @@ export default {
   'prompt.backgroundListening.title': 'Keep the show going in the background?',
   'prompt.backgroundListening.message':
     'Disco pauses when you switch to your music app or lock the phone, unless it may keep listening. You can change this in Settings.',
-  'prompt.backgroundListening.onlyDisco': 'The microphone is on only while Disco runs.',
+  'prompt.backgroundListening.onlyDisco': 'It listens only while Disco runs.',
   'prompt.backgroundListening.private': 'Nothing is recorded or sent anywhere.',
   'prompt.backgroundListening.confirm': 'Keep listening',
 

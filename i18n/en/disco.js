@@ -30,7 +30,6 @@ export default {
 
   'disco.tempo.label': 'Tempo',
   'disco.tempo.unit': 'BPM',
-  'disco.tempo.placeholder': '––',
   'disco.tempo.notSet': 'Not set',
   'disco.tempo.source.none': 'Tap along to the beat',
   'disco.tempo.source.tapped': 'Your tempo',
