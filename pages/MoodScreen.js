@@ -1,6 +1,7 @@
 /** The Mood tab: the colors to cycle through, how often they change, and when the lights go off. */
 import { useDispatch, useSelector } from 'react-redux';
 import Card from '../components/Card';
+import ColorSourceControl from '../components/ColorSourceControl';
 import Footnote from '../components/Footnote';
 import HueRangeControl from '../components/HueRangeControl';
 import LightPreview from '../components/LightPreview';
@@ -8,20 +9,16 @@ import ModeButton from '../components/ModeButton';
 import MoodBadges from '../components/mood/MoodBadges';
 import MoodOptions from '../components/mood/MoodOptions';
 import TimerTiles from '../components/mood/TimerTiles';
-import SegmentedControl from '../components/SegmentedControl';
 import TabScreen from '../components/TabScreen';
 import ThemePicker from '../components/ThemePicker';
-import { COLOR_SOURCES } from '../constants/options';
 import useModeSubtitle from '../hooks/useModeSubtitle';
 import useServices from '../hooks/useServices';
 import { translate } from '../i18n';
 import { selectModeTheme } from '../store/selectors';
 import { updateMoodSettings } from '../store/slices/settingsSlices';
 
-const SOURCE_OPTIONS = COLOR_SOURCES.map((value) => ({
-  value,
-  label: translate(`colorSource.${value}`),
-}));
+/** Leaves room for the brightness slider above the pinned button. */
+const PREVIEW_HEIGHT = 172;
 
 export default function MoodScreen() {
   const dispatch = useDispatch();
@@ -38,12 +35,10 @@ export default function MoodScreen() {
       mode="mood"
       footer={<ModeButton mode="mood" />}
     >
-      <LightPreview mode="mood" height={172}>
+      <LightPreview mode="mood" height={PREVIEW_HEIGHT}>
         <MoodBadges />
       </LightPreview>
-      <SegmentedControl
-        label={translate('colorSource.label')}
-        options={SOURCE_OPTIONS}
+      <ColorSourceControl
         value={settings.source}
         onChange={(source) => updateSettings({ source })}
       />

@@ -38,7 +38,7 @@ export default function StrobeScreen() {
       mode="strobe"
       footer={(isRunning || !hasLights) && <ModeButton mode="strobe" />}
     >
-      <StrobeStage ringColors={typeColors[type]} isRunning={isRunning} hasLights={hasLights} />
+      <StrobeStage ringColors={typeColors[type]} hasLights={hasLights} />
       <StrobeTypePicker
         value={type}
         typeColors={typeColors}

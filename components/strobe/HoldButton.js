@@ -7,28 +7,32 @@ import { useDispatch, useSelector } from 'react-redux';
 import { colors, maxFontScales, radii, spacing } from '../../constants/tokens';
 import useServices from '../../hooks/useServices';
 import { translate } from '../../i18n';
+import { selectBaseMode, selectIsPaused } from '../../store/selectors';
 import { holdStrobe, releaseStrobe, startMode, stopMode } from '../../store/thunks/sessionThunks';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import ColorDisc from './ColorDisc';
 import RadialGlow from './RadialGlow';
 
-const DIAMETER = 184;
+const DIAMETER = 172;
 const RING_WIDTH = 6;
+const LIT_RING_WIDTH = 10;
 const PRESSED_SCALE = 0.95;
 const PRESS_TIMING = { duration: 120 };
 /** A finger that moves within this time scrolls the page and starts no strobe. */
 const HOLD_DELAY_MS = 150;
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
-function selectLabelKey({ session }) {
-  if (session.mode !== 'strobe') return 'strobe.hold';
-  return [null, 'strobe'].includes(session.interruptedMode) ? 'strobe.running' : 'strobe.release';
+function selectLabelKey(state) {
+  if (state.session.mode !== 'strobe') return 'strobe.hold';
+  if (selectBaseMode(state) !== 'strobe') return 'strobe.release';
+  return selectIsPaused(state) ? 'mode.paused' : 'strobe.running';
 }
 
-export default function HoldButton({ ringColors, isRunning, disabled }) {
+export default function HoldButton({ ringColors, isLit, disabled }) {
   const dispatch = useDispatch();
   const { haptics } = useServices();
+  const isRunning = useSelector((state) => state.session.mode === 'strobe');
   const labelKey = useSelector(selectLabelKey);
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
@@ -56,7 +60,6 @@ export default function HoldButton({ ringColors, isRunning, disabled }) {
 
   // A screen reader's double tap cannot be held, so it toggles.
   const toggleStrobe = () => dispatch(isRunning ? stopMode() : startMode('strobe'));
-  const contentColor = isRunning ? 'background' : 'textPrimary';
 
   return (
     <GestureDetector gesture={holdGesture}>
@@ -72,14 +75,10 @@ export default function HoldButton({ ringColors, isRunning, disabled }) {
         style={[disabled && styles.disabled, scaleStyle]}
       >
         <ColorDisc {...ringColors} size={DIAMETER} />
-        <View style={[styles.face, isRunning && styles.litFace]}>
-          <RadialGlow color={isRunning ? colors.white : colors.track} opacity={0.7} />
-          <Icon name="flash" size={60} color={contentColor} />
-          <AppText
-            variant="bodyStrong"
-            color={contentColor}
-            maxFontSizeMultiplier={maxFontScales.compact}
-          >
+        <View style={[styles.face, isLit && styles.litFace]}>
+          <RadialGlow color={isLit ? colors.accentDim : colors.track} opacity={0.7} />
+          <Icon name="flash" size={60} color={isLit ? 'accent' : 'textPrimary'} />
+          <AppText variant="bodyStrong" maxFontSizeMultiplier={maxFontScales.compact}>
             {translate(labelKey)}
           </AppText>
         </View>
@@ -99,5 +98,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: colors.surface,
   },
-  litFace: { backgroundColor: colors.textPrimary },
+  litFace: { inset: LIT_RING_WIDTH },
 });

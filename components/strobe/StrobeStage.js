@@ -1,32 +1,40 @@
-/** The hold button and the strobe's status, before a glow in the selected type's first color. */
+/** The hold button before a glow in the selected type's first color, and the strobe's status. */
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { spacing } from '../../constants/tokens';
+import { selectIsPaused } from '../../store/selectors';
 import { convertHsvToHex } from '../../utils/color';
 import BulbStage from '../BulbStage';
 import HoldButton from './HoldButton';
 import RadialGlow from './RadialGlow';
 import StrobeStatus from './StrobeStatus';
 
-const IDLE_GLOW_OPACITY = 0.4;
-const RUNNING_GLOW_OPACITY = 0.8;
+const IDLE_GLOW_OPACITY = 0.45;
+const LIT_GLOW_OPACITY = 1;
 
-export default function StrobeStage({ ringColors, isRunning, hasLights }) {
+export default function StrobeStage({ ringColors, hasLights }) {
+  const isLit = useSelector((state) => state.session.mode === 'strobe' && !selectIsPaused(state));
+  const glowColor = convertHsvToHex(ringColors.palette[0]);
+
   return (
     <BulbStage>
-      {hasLights && (
-        <RadialGlow
-          color={convertHsvToHex(ringColors.palette[0])}
-          opacity={isRunning ? RUNNING_GLOW_OPACITY : IDLE_GLOW_OPACITY}
-        />
-      )}
-      <View style={styles.content}>
-        <HoldButton ringColors={ringColors} isRunning={isRunning} disabled={!hasLights} />
-        <StrobeStatus />
+      <View style={styles.buttonArea}>
+        {hasLights && (
+          <RadialGlow color={glowColor} opacity={isLit ? LIT_GLOW_OPACITY : IDLE_GLOW_OPACITY} />
+        )}
+        <HoldButton ringColors={ringColors} isLit={isLit} disabled={!hasLights} />
       </View>
+      <StrobeStatus />
     </BulbStage>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.lg },
+  // The negative margins give the glow room to fade beyond the button.
+  buttonArea: {
+    alignItems: 'center',
+    paddingVertical: spacing.xxl + spacing.lg,
+    marginTop: -spacing.xxl,
+    marginBottom: -(spacing.xxl + spacing.sm),
+  },
 });

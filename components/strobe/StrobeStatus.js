@@ -53,6 +53,6 @@ export default function StrobeStatus() {
 }
 
 const styles = StyleSheet.create({
-  status: { paddingHorizontal: spacing.sm },
+  status: { paddingHorizontal: spacing.xs, paddingBottom: spacing.md },
   line: { textAlign: 'center' },
 });

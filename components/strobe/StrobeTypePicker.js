@@ -43,11 +43,11 @@ const styles = StyleSheet.create({
   // A tile is at least as wide as its label, so large text wraps the row and never a word.
   tile: {
     flexGrow: 1,
-    minWidth: '16%',
+    minWidth: '17%',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.md,
+    paddingHorizontal: 2,
+    paddingVertical: 10,
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.border,

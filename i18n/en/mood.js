@@ -19,8 +19,8 @@ export default {
   'mood.policy.frequent': 'Frequent',
   'mood.policy.always.description': 'The whole room changes together, in one color.',
   'mood.policy.never.description': 'Every bulb has a color of its own.',
-  'mood.policy.sometimes.description': 'The whole room matches about one change in five.',
-  'mood.policy.frequent.description': 'The whole room matches about three changes in five.',
+  'mood.policy.sometimes.description': 'The bulbs match in about 1 of 5 changes.',
+  'mood.policy.frequent.description': 'The bulbs match in about 3 of 5 changes.',
 
   'mood.brightness': 'Brightness',
   'mood.intensity': 'Intensity',
