@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { MODE_TABS, TAB_ICONS } from '../constants/tabs';
-import { colors, radii, sizes, spacing } from '../constants/tokens';
+import { colors, maxFontScales, radii, sizes, spacing } from '../constants/tokens';
 import useModePalette from '../hooks/useModePalette';
 import useServices from '../hooks/useServices';
 import { translate } from '../i18n';
@@ -48,6 +48,7 @@ export default function ActiveModeBar({ mode }) {
           title={translate(`mode.${mode}.${isPaused ? 'paused' : 'running'}`)}
           subtitle={subtitle}
           numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScales.compact}
         />
       </Touchable>
       <IconButton

@@ -1,4 +1,5 @@
 /** Shown on every tab while the gateway does not answer. */
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { colors, maxFontScales, radii, spacing } from '../constants/tokens';
@@ -12,8 +13,10 @@ import TextButton from './TextButton';
 export default function ConnectionBanner() {
   const dispatch = useDispatch();
   const isLost = useSelector((state) => state.connection.status === 'lost');
-  const message = isLost ? translate('connection.lost') : null;
-  useAnnouncement(message);
+  const isFocused = useIsFocused();
+  const message = translate('connection.lost');
+  // Every mounted tab has a banner, but the loss is announced once.
+  useAnnouncement(isLost && isFocused ? message : null);
   if (!isLost) return null;
 
   return (

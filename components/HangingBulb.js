@@ -30,7 +30,7 @@ export default function HangingBulb({ index, bulbCount, stageHeight, color, glow
   const circle = { width: diameter, height: diameter, borderRadius: diameter / 2 };
 
   const wallGlowStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(glow.get(), [0, 1], [0.16, 0.72]),
+    opacity: interpolate(glow.get(), [0, 1], [0.16, 0.62]),
     boxShadow: [
       {
         offsetX: 0,

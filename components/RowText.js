@@ -2,14 +2,14 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from './AppText';
 
-export default function RowText({ title, subtitle, numberOfLines }) {
+export default function RowText({ title, subtitle, ...textProps }) {
   return (
     <View style={styles.text}>
-      <AppText variant="bodyStrong" numberOfLines={numberOfLines}>
+      <AppText variant="bodyStrong" {...textProps}>
         {title}
       </AppText>
       {subtitle ? (
-        <AppText variant="caption" color="textMuted" numberOfLines={numberOfLines}>
+        <AppText variant="caption" color="textMuted" {...textProps}>
           {subtitle}
         </AppText>
       ) : null}

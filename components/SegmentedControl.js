@@ -9,6 +9,7 @@ const INSET = 3;
 
 export default function SegmentedControl({ label, options, value, onChange }) {
   const { haptics } = useServices();
+  const hasSelection = options.some((option) => option.value === value);
 
   function selectOption(option) {
     haptics.playSelection();
@@ -25,7 +26,11 @@ export default function SegmentedControl({ label, options, value, onChange }) {
             role="radio"
             aria-checked={isSelected}
             onPress={() => selectOption(option)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              isSelected && styles.selectedSegment,
+              !hasSelection && styles.raisedSegment,
+            ]}
           >
             <AppText
               variant="captionStrong"
@@ -45,6 +50,7 @@ export default function SegmentedControl({ label, options, value, onChange }) {
 const styles = StyleSheet.create({
   control: {
     flexDirection: 'row',
+    gap: INSET,
     padding: INSET,
     borderRadius: radii.control,
     borderWidth: 1,
@@ -61,5 +67,7 @@ const styles = StyleSheet.create({
     borderColor: colors.transparent,
   },
   selectedSegment: { borderColor: colors.accentBorder, backgroundColor: colors.accentTint },
+  // Without a highlighted neighbor, a flat segment would not look pressable.
+  raisedSegment: { backgroundColor: colors.raisedSurface },
   label: { textAlign: 'center' },
 });

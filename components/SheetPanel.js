@@ -27,6 +27,7 @@ export default function SheetPanel({ header, onClose, children }) {
   }, [offset]);
 
   const dragGesture = Gesture.Pan()
+    .withTestId('sheet-drag')
     .runOnJS(true)
     .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
     .onEnd(({ translationY, velocityY }) => {

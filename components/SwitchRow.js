@@ -28,6 +28,7 @@ export default function SwitchRow({ label, description, value, disabled, onChang
           trackColor={TRACK_COLORS}
           ios_backgroundColor={colors.track}
           thumbColor={colors.white}
+          // Read only by the browser preview, which otherwise uses its own green.
           activeThumbColor={colors.white}
         />
       </View>

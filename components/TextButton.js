@@ -1,6 +1,6 @@
 /** A secondary action that looks like a link and has a full-size touch target. */
 import { StyleSheet } from 'react-native';
-import { sizes, spacing } from '../constants/tokens';
+import { maxFontScales, sizes, spacing } from '../constants/tokens';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -9,7 +9,12 @@ export default function TextButton({ label, icon, color = 'accent', style, ...to
   return (
     <Touchable aria-label={label} style={[styles.button, style]} {...touchableProps}>
       {icon && <Icon name={icon} size={18} color={color} />}
-      <AppText variant="bodyStrong" color={color} style={styles.label}>
+      <AppText
+        variant="bodyStrong"
+        color={color}
+        maxFontSizeMultiplier={maxFontScales.compact}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

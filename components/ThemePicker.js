@@ -1,11 +1,12 @@
 /** A horizontal list of every theme. It extends over its parent's padding, to the screen's edges. */
 import { useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { colors, maxFontScales, radii, spacing } from '../constants/tokens';
 import useServices from '../hooks/useServices';
 import { translate } from '../i18n';
 import { selectAllThemes } from '../store/selectors';
+import { clampToRange } from '../utils/math';
 import AppText from './AppText';
 import GradientBar from './GradientBar';
 import Touchable from './Touchable';
@@ -16,13 +17,15 @@ const TILE_GAP = spacing.sm;
 export default function ThemePicker({ themeId, onChange }) {
   const { haptics } = useServices();
   const themes = useSelector(selectAllThemes);
+  const { fontScale } = useWindowDimensions();
+  const tileWidth = TILE_WIDTH * clampToRange(fontScale, { min: 1, max: maxFontScales.compact });
   const scrollRef = useRef(null);
   const selectedIndex = themes.findIndex((theme) => theme.id === themeId);
 
   // The selected theme scrolls to the second position, so both of its neighbors are in view.
   useEffect(() => {
-    scrollRef.current.scrollTo({ x: Math.max(0, selectedIndex - 1) * (TILE_WIDTH + TILE_GAP) });
-  }, [selectedIndex]);
+    scrollRef.current.scrollTo({ x: Math.max(0, selectedIndex - 1) * (tileWidth + TILE_GAP) });
+  }, [selectedIndex, tileWidth]);
 
   function selectTheme(theme) {
     haptics.playSelection();
@@ -45,7 +48,11 @@ export default function ThemePicker({ themeId, onChange }) {
           role="radio"
           aria-checked={index === selectedIndex}
           onPress={() => selectTheme(theme)}
-          style={[styles.tile, index === selectedIndex && styles.selectedTile]}
+          style={[
+            styles.tile,
+            { width: tileWidth },
+            index === selectedIndex && styles.selectedTile,
+          ]}
         >
           <GradientBar colors={theme.colors} style={styles.gradient} />
           <AppText
@@ -66,7 +73,6 @@ const styles = StyleSheet.create({
   list: { flexGrow: 0, marginHorizontal: -spacing.lg },
   tiles: { gap: TILE_GAP, paddingHorizontal: spacing.lg },
   tile: {
-    width: TILE_WIDTH,
     gap: spacing.xs,
     padding: 6,
     borderRadius: radii.control,

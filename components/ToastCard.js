@@ -1,10 +1,13 @@
 /** The look of a toast. A tap dismisses it. */
 import { StyleSheet, View } from 'react-native';
-import { colors, contentColumn, radii, sizes, spacing, tones } from '../constants/tokens';
+import { colors, contentColumn, radii, spacing, tones } from '../constants/tokens';
 import useAnnouncement from '../hooks/useAnnouncement';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
+
+/** Covers the title and subtitle of a tab. */
+const MIN_HEIGHT = 62;
 
 const APPEARANCES = {
   error: { icon: 'alert-circle', tone: tones.error },
@@ -34,7 +37,7 @@ export default function ToastCard({ kind, message, onDismiss }) {
 
 const styles = StyleSheet.create({
   card: {
-    minHeight: sizes.button,
+    minHeight: MIN_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

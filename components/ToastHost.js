@@ -26,7 +26,7 @@ export default function ToastHost() {
     <ToastManager
       config={TOAST_RENDERERS}
       duration={TOAST_DURATION_MS}
-      topOffset={insets.top + spacing.sm}
+      topOffset={insets.top + spacing.xs}
       showProgressBar={false}
       // A modal toast would block every control, Stop included.
       useModal={false}

@@ -1,7 +1,9 @@
 /** Where Disco takes its colors from: a theme, or the hue range when `themeId` is null. */
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { PERCENT_RANGE } from '../../constants/limits';
+import { spacing } from '../../constants/tokens';
 import useDiscoSetting from '../../hooks/useDiscoSetting';
 import { translate } from '../../i18n';
 import { selectThemeById } from '../../store/selectors';
@@ -31,7 +33,7 @@ export default function ColorsSection() {
 
   return (
     <Section title={translate('disco.colors')}>
-      <Card>
+      <Card style={styles.card}>
         <ColorSourceControl value={themeId === null ? 'range' : 'theme'} onChange={selectSource} />
         {themeId === null ? (
           <HueRangeControl
@@ -53,3 +55,7 @@ export default function ColorsSection() {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+});

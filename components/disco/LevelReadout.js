@@ -23,5 +23,5 @@ export default function LevelReadout() {
 }
 
 const styles = StyleSheet.create({
-  readout: { marginLeft: 'auto', fontVariant: ['tabular-nums'] },
+  readout: { marginLeft: 'auto' },
 });

@@ -25,6 +25,8 @@ export default function TapButton() {
       icon="gesture-tap"
       variant="secondary"
       onPressIn={handleTap}
+      // The default on phones. The browser preview would drop a tap shorter than 50 ms.
+      delayPressIn={0}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={handleTap}
       style={styles.button}
