@@ -38,7 +38,7 @@ export async function createScenario(parameters) {
   const gateway = createFakeGateway({ home, delayMs: REPLY_DELAY_MS });
   const services = createFakeServices({
     gatewayDriver: parameters.gateways === '2' ? addSecondGateway(gateway.driver) : gateway.driver,
-    platform: parameters.platform,
+    platform: parameters.os,
     storage: AsyncStorage,
     microphonePermission: parameters.microphone,
     initialUrl: parameters.link,

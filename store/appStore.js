@@ -71,7 +71,8 @@ export function createAppStore(deviceServices) {
         immutableCheck: false,
         serializableCheck: false,
       }).prepend(listenerMiddleware.middleware),
-    enhancers: (getDefaultEnhancers) => getDefaultEnhancers().concat(persistenceEnhancer),
+    // First in the list, so that its rehydration action passes through the listeners.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers().prepend(persistenceEnhancer),
   });
 
   listenerMiddleware.startListening(sleepDeadlineListener);

@@ -29,7 +29,7 @@ export default {
   'pair.printedLabel': 'Security Code',
   'pair.codeLabel': 'Security code',
   'pair.counter': '%{length} / %{max}',
-  'pair.hint': 'Capitals matter. Zero looks like O, and a capital I like a small l.',
+  'pair.hint': 'Capitals matter. It is easy to mix up zero and the letter O, or a capital i and a small L.',
   'pair.timeoutHint': 'If this Wi-Fi has no internet, switch off mobile data and try again.',
   'pair.submit': 'Pair',
   'pair.submitting': 'Pairing…',
