@@ -17,7 +17,7 @@ function computeSine(frequencyHz, timeSec) {
 }
 
 /** A sine that falls from 200 to 50 Hz, with a click of noise at its start. */
-export function renderKick(sampleRate, random) {
+function renderKick(sampleRate, random) {
   return renderDecayingNote(sampleRate, 0.07, (timeSec) => {
     const cycleCount = 50 * timeSec + 4.5 * (1 - Math.exp(-timeSec / 0.03));
     const click = (2 * random() - 1) * Math.exp(-timeSec / 0.005);
@@ -25,7 +25,7 @@ export function renderKick(sampleRate, random) {
   });
 }
 
-export function renderSnare(sampleRate, random) {
+function renderSnare(sampleRate, random) {
   return renderDecayingNote(
     sampleRate,
     0.04,
@@ -34,9 +34,17 @@ export function renderSnare(sampleRate, random) {
 }
 
 /** The difference of successive noise samples has mostly high frequencies. */
-export function renderHiHat(sampleRate, random) {
+function renderHiHat(sampleRate, random) {
   const noise = renderDecayingNote(sampleRate, 0.015, () => random() - 0.5);
   return noise.map((sample, index) => sample - (noise[index - 1] ?? 0));
+}
+
+export function renderDrumKit(sampleRate, random) {
+  return {
+    kick: renderKick(sampleRate, random),
+    snare: renderSnare(sampleRate, random),
+    hiHat: renderHiHat(sampleRate, random),
+  };
 }
 
 export function renderChord(sampleRate, frequenciesHz, decaySec) {

@@ -1,4 +1,8 @@
 /** Mixes rendered notes into an endless stream, so that reading costs only additions. */
+import { convertBpmToPeriodMs } from '../../engine/audio/tapTempo';
+
+const STEPS_PER_BEAT = 2;
+const STEPS_PER_BAR = 8;
 
 /**
  * getStep(stepIndex) returns { notes: [{ samples, gain }], durationSec }: the notes that start at
@@ -38,4 +42,20 @@ export function createSequencer(sampleRate, getStep) {
   }
 
   return { read };
+}
+
+/**
+ * Repeats pattern, which holds each instrument's gain at each eighth note of a bar.
+ * getBar(barIndex) returns { instruments, gain }: the samples by instrument name, and the bar's gain.
+ */
+export function createBarSequencer({ bpm, sampleRate, pattern }, getBar) {
+  const durationSec = convertBpmToPeriodMs(bpm) / 1000 / STEPS_PER_BEAT;
+  return createSequencer(sampleRate, (stepIndex) => {
+    const bar = getBar(Math.floor(stepIndex / STEPS_PER_BAR));
+    const notes = Object.entries(pattern).map(([name, gains]) => ({
+      samples: bar.instruments[name],
+      gain: gains[stepIndex % STEPS_PER_BAR] * bar.gain,
+    }));
+    return { notes: notes.filter(({ gain }) => gain > 0), durationSec };
+  });
 }

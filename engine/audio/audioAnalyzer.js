@@ -1,35 +1,59 @@
 /** Turns microphone buffers of any length and sample rate into one frame per 50 ms of audio. */
 import { createAudioClock } from './audioClock';
+import { createBeatTracker } from './beatTracker';
+import { FRAME_DURATION_MS } from './captureFormat';
 import { createLevelMeter } from './levelMeter';
 
-const FRAME_DURATION_MS = 50;
+/** After a longer loss of audio, such as a phone call, the tracker's history is out of date. */
+const MAX_GAP_MS = 3000;
 
 /** onFrame receives { timeMs, levelDb, beatGrid }. Times are on the performance.now() clock. */
 export function createAudioAnalyzer({ onFrame }) {
   const clock = createAudioClock();
   const levelMeter = createLevelMeter();
+  let beatTracker = createBeatTracker();
+  let lastSampleTimeMs = performance.now();
   let frameRemainingMs = FRAME_DURATION_MS;
   let frameTimeMs = -Infinity;
+
+  function emitFrame() {
+    // An early buffer moves the audio clock back, but frame times never decrease.
+    frameTimeMs = Math.max(frameTimeMs, lastSampleTimeMs);
+    onFrame({
+      timeMs: frameTimeMs,
+      levelDb: levelMeter.takeLevelDb(),
+      beatGrid: beatTracker.getBeatGrid(lastSampleTimeMs),
+    });
+  }
 
   function pushBuffer({ samples, sampleRate }) {
     const sampleDurationMs = 1000 / sampleRate;
     const durationMs = samples.length * sampleDurationMs;
-    const { startTimeMs } = clock.registerBuffer(durationMs, performance.now());
+    const { startTimeMs, gapMs } = clock.registerBuffer(durationMs, performance.now());
+    if (gapMs > MAX_GAP_MS) beatTracker = createBeatTracker();
+    else beatTracker.addGap(gapMs);
 
+    // Splitting at frame boundaries makes each frame independent of the buffer length.
     let offset = 0;
     while (offset < samples.length) {
       const missingCount = Math.max(1, Math.round(frameRemainingMs / sampleDurationMs));
       const chunk = samples.subarray(offset, offset + missingCount);
       levelMeter.addSamples(chunk);
+      beatTracker.addSamples(chunk, sampleRate);
       offset += chunk.length;
+      lastSampleTimeMs = startTimeMs + offset * sampleDurationMs;
       frameRemainingMs -= chunk.length * sampleDurationMs;
       if (chunk.length === missingCount) {
         frameRemainingMs += FRAME_DURATION_MS;
-        frameTimeMs = Math.max(frameTimeMs, startTimeMs + offset * sampleDurationMs);
-        onFrame({ timeMs: frameTimeMs, levelDb: levelMeter.takeLevelDb(), beatGrid: null });
+        emitFrame();
       }
     }
   }
 
-  return { pushBuffer, applyTap() {} };
+  /** tap is { periodMs, beatTimeMs }. */
+  function applyTap(tap) {
+    beatTracker.applyTap(tap, lastSampleTimeMs);
+  }
+
+  return { pushBuffer, applyTap };
 }

@@ -7,6 +7,10 @@
 
 /** A delay that every buffer shows for this long is lost audio or clock drift, not a busy thread. */
 const OBSERVATION_WINDOW_MS = 500;
+/** The last buffer of a burst is up to one buffer late. A delay this far beyond that is a gap. */
+const GAP_MARGIN_MS = 50;
+/** A smaller delay may be jitter, so each window corrects at most this much of it. */
+const MAX_DRIFT_CORRECTION_MS = 4;
 
 export function createAudioClock() {
   let streamEndTimeMs = Infinity;
@@ -14,14 +18,15 @@ export function createAudioClock() {
   let minDelayMs = Infinity;
 
   /**
-   * Returns startTimeMs, the time of the buffer's first sample, and gapMs, the time that is missing
-   * from the stream before it.
+   * Returns startTimeMs, the time of the buffer's first sample, and gapMs, the duration of audio
+   * that has just been found missing.
    */
   function registerBuffer(durationMs, arrivalTimeMs) {
     windowStartTimeMs ??= arrivalTimeMs;
     let gapMs = 0;
     if (arrivalTimeMs - windowStartTimeMs >= OBSERVATION_WINDOW_MS) {
-      gapMs = minDelayMs;
+      if (minDelayMs > durationMs + GAP_MARGIN_MS) gapMs = minDelayMs;
+      else streamEndTimeMs += Math.min(minDelayMs, MAX_DRIFT_CORRECTION_MS);
       windowStartTimeMs = arrivalTimeMs;
       minDelayMs = Infinity;
     }

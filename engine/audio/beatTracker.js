@@ -1,0 +1,92 @@
+/**
+ * Predicts beats from the audio so far, so that a light command can leave before its beat:
+ * resampler -> band spectrum -> onset strength -> tempo -> phase -> confidence gate.
+ */
+import { HOP_DURATION_MS, countHops } from './analysisFormat';
+import { createBandSpectrum } from './bandSpectrum';
+import { shouldLock } from './confidenceGate';
+import { CORRECTED_CONTINUITY, ESTIMATED_CONTINUITY, TAPPED_CONTINUITY } from './continuity';
+import { REGISTER_COUNT, createOnsetMeter } from './onsetStrength';
+import { createPhaseEstimator } from './phaseEstimator';
+import { createResampler } from './resampler';
+import { createTempoEstimator } from './tempoEstimator';
+
+/** Tempo and phase change slowly, and estimating them costs more than several hops do. */
+const ESTIMATE_INTERVAL_HOPS = countHops(240);
+/** While a guest is tapping, the grid follows the taps unchanged. */
+const TAP_OVERRIDE_HOPS = countHops(2000);
+/** A sound's onset strength peaks this long after its start, near the middle of the FFT window. */
+const ONSET_DELAY_MS = 33;
+const NO_ONSETS = new Array(REGISTER_COUNT).fill(0);
+
+/** In every function, endTimeMs is the time of the last sample added. */
+export function createBeatTracker() {
+  const resampler = createResampler();
+  const spectrum = createBandSpectrum(handleSpectrum);
+  const onsetMeter = createOnsetMeter();
+  const tempoEstimator = createTempoEstimator();
+  const phaseEstimator = createPhaseEstimator();
+  let hopsUntilEstimate = ESTIMATE_INTERVAL_HOPS;
+  /** null, or { periodHops, beatAgeHops } with the fields of a continuity. */
+  let grid = null;
+  let isLocked = false;
+
+  function advanceHop(strengths) {
+    tempoEstimator.addOnsets(strengths);
+    phaseEstimator.addOnsets(strengths);
+    if (grid) grid.beatAgeHops += 1;
+  }
+
+  function estimateGrid() {
+    const tempo = tempoEstimator.estimateTempo(grid);
+    const expected = tempo.isExpected ? grid : null;
+    grid = {
+      ...(expected?.isFromTap ? CORRECTED_CONTINUITY : ESTIMATED_CONTINUITY),
+      periodHops: tempo.periodHops,
+      beatAgeHops: phaseEstimator.estimateBeatAge(tempo.periodHops, expected),
+    };
+    isLocked = shouldLock(tempo, isLocked);
+  }
+
+  function handleSpectrum(magnitudes) {
+    advanceHop(onsetMeter.measureOnsets(magnitudes));
+    hopsUntilEstimate -= 1;
+    if (hopsUntilEstimate > 0) return;
+    hopsUntilEstimate = ESTIMATE_INTERVAL_HOPS;
+    estimateGrid();
+  }
+
+  /** Returns the start time of a sound whose onset strength peaks at the last hop. */
+  function getLastHopTimeMs(endTimeMs) {
+    return endTimeMs - spectrum.getPendingHopFraction() * HOP_DURATION_MS - ONSET_DELAY_MS;
+  }
+
+  function addSamples(samples, sampleRate) {
+    spectrum.addSamples(resampler.resampleBuffer(samples, sampleRate));
+  }
+
+  /** Accounts for lost audio, so that the onsets before and after it stay on one grid. */
+  function addGap(durationMs) {
+    for (let hop = 0; hop < countHops(durationMs); hop += 1) advanceHop(NO_ONSETS);
+  }
+
+  function applyTap({ periodMs, beatTimeMs }, endTimeMs) {
+    grid = {
+      ...TAPPED_CONTINUITY,
+      periodHops: periodMs / HOP_DURATION_MS,
+      beatAgeHops: (getLastHopTimeMs(endTimeMs) - beatTimeMs) / HOP_DURATION_MS,
+    };
+    hopsUntilEstimate = TAP_OVERRIDE_HOPS;
+  }
+
+  /** Returns null unless locked. Beats fall at beatTimeMs plus any multiple of periodMs. */
+  function getBeatGrid(endTimeMs) {
+    if (!isLocked) return null;
+    return {
+      periodMs: grid.periodHops * HOP_DURATION_MS,
+      beatTimeMs: getLastHopTimeMs(endTimeMs) - grid.beatAgeHops * HOP_DURATION_MS,
+    };
+  }
+
+  return { addSamples, addGap, applyTap, getBeatGrid };
+}

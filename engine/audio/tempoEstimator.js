@@ -1,0 +1,123 @@
+/**
+ * Finds the beat period. In most dance music, notes fall on a grid of sixteenth notes, so the right
+ * period is the one whose whole grid lines up with the lags at which the onsets repeat. Testing the
+ * period alone would mistake a dotted rhythm for a tempo two thirds as fast.
+ */
+import { HOP_DURATION_MS } from './analysisFormat';
+import { MAX_LAG_HOPS, createAutocorrelation } from './autocorrelation';
+import { createMovingAverage } from './movingAverage';
+import { REGISTER_COUNT } from './onsetStrength';
+import { convertBpmToPeriodMs } from './tapTempo';
+
+const convertBpmToHops = (bpm) => convertBpmToPeriodMs(bpm) / HOP_DURATION_MS;
+
+/** Music outside this range is tracked at double or half its tempo. */
+const MIN_PERIOD_HOPS = convertBpmToHops(184);
+const MAX_PERIOD_HOPS = convertBpmToHops(85);
+/** A rhythm fits several related tempos. Those near the usual dance tempo are preferred. */
+const PREFERRED_PERIOD_HOPS = convertBpmToHops(140);
+const PREFERENCE_WIDTH_OCTAVES = 0.7;
+/** Ratios between successive candidate periods. The fine search covers one coarse step each way. */
+const COARSE_STEP_RATIO = 1.006;
+const FINE_STEP_RATIO = 1.001;
+
+const SIXTEENTHS_PER_BEAT = 4;
+/** For a lag of 1 to 16 sixteenth notes: whole beats count most, then eighth notes. */
+const LAG_WEIGHTS = [1, 3, 1, 7, 1, 3, 1, 7, 1, 3, 1, 7, 1, 3, 1, 7];
+
+/** Outlasts a drum fill, yet lets the next song take over within a few seconds. */
+const TEMPO_MEMORY_MS = 4000;
+/** Shows promptly that the beat has stopped. */
+const RECENT_MEMORY_MS = 1000;
+/** Each register is scaled to a variance of 1, so that no register or loud passage dominates. */
+const VARIANCE_MEMORY_MS = 1000;
+/** Below this, onset strength is the ripple of a steady tone or silence, and is not amplified. */
+const MIN_VARIANCE = 0.001;
+/** Subtracting the trend keeps the sharp attack of a drum and removes the slow one of a syllable. */
+const TREND_MEMORY_MS = 60;
+
+/** Returns how strongly the onsets repeat on the grid of periodHops, relative to chance. */
+function measureConfidence(autocorrelation, periodHops) {
+  const sixteenthHops = periodHops / SIXTEENTHS_PER_BEAT;
+  const lagCount = Math.min(LAG_WEIGHTS.length, Math.floor(MAX_LAG_HOPS / sixteenthHops));
+  let weightedSum = 0;
+  let weightSum = 0;
+  for (let index = 0; index < lagCount; index += 1) {
+    const weight = LAG_WEIGHTS[index];
+    weightedSum += weight * autocorrelation.getProductSum((index + 1) * sixteenthHops);
+    weightSum += weight;
+  }
+  return weightedSum / weightSum / autocorrelation.getNoiseLevel();
+}
+
+function computePreference(periodHops) {
+  const distance = Math.log2(periodHops / PREFERRED_PERIOD_HOPS) / PREFERENCE_WIDTH_OCTAVES;
+  return Math.exp(-(distance ** 2) / 2);
+}
+
+function findBestPeriod(minHops, maxHops, stepRatio, scorePeriod) {
+  let best = { periodHops: minHops, score: -Infinity };
+  for (let periodHops = minHops; periodHops <= maxHops; periodHops *= stepRatio) {
+    const score = scorePeriod(periodHops);
+    if (score > best.score) best = { periodHops, score };
+  }
+  return best;
+}
+
+export function createTempoEstimator() {
+  const autocorrelation = createAutocorrelation(TEMPO_MEMORY_MS);
+  const recentAutocorrelation = createAutocorrelation(RECENT_MEMORY_MS);
+  const varianceAverages = Array.from({ length: REGISTER_COUNT }, () =>
+    createMovingAverage(VARIANCE_MEMORY_MS),
+  );
+  const updateTrend = createMovingAverage(TREND_MEMORY_MS);
+
+  function addOnsets(strengths) {
+    const totalStrength = strengths.reduce((sum, strength, register) => {
+      const variance = varianceAverages[register](strength ** 2);
+      return sum + strength / Math.sqrt(variance + MIN_VARIANCE);
+    }, 0);
+    const attack = totalStrength - updateTrend(totalStrength);
+    autocorrelation.addValue(attack);
+    recentAutocorrelation.addValue(attack);
+  }
+
+  function searchAround(centerHops, maxRatio, stepRatio) {
+    return findBestPeriod(centerHops / maxRatio, centerHops * maxRatio, stepRatio, (periodHops) =>
+      measureConfidence(autocorrelation, periodHops),
+    );
+  }
+
+  function selectPeriod(expected) {
+    const best = findBestPeriod(
+      MIN_PERIOD_HOPS,
+      MAX_PERIOD_HOPS,
+      COARSE_STEP_RATIO,
+      (periodHops) =>
+        measureConfidence(autocorrelation, periodHops) * computePreference(periodHops),
+    );
+    if (!expected) return { ...best, isExpected: false };
+
+    const nearby = searchAround(expected.periodHops, expected.maxTempoRatio, COARSE_STEP_RATIO);
+    const preference = expected.isFromTap ? 1 : computePreference(nearby.periodHops);
+    const isExpected = nearby.score * preference * expected.tempoBonus > best.score;
+    return { ...(isExpected ? nearby : best), isExpected };
+  }
+
+  /**
+   * expected is null or { periodHops, maxTempoRatio, tempoBonus, isFromTap }; see continuity.js.
+   * The result's isExpected is false when another tempo has taken over.
+   */
+  function estimateTempo(expected) {
+    const selected = selectPeriod(expected);
+    const refined = searchAround(selected.periodHops, COARSE_STEP_RATIO, FINE_STEP_RATIO);
+    return {
+      periodHops: refined.periodHops,
+      isExpected: selected.isExpected,
+      confidence: refined.score,
+      recentConfidence: measureConfidence(recentAutocorrelation, refined.periodHops),
+    };
+  }
+
+  return { addOnsets, estimateTempo };
+}
