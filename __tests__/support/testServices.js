@@ -22,3 +22,9 @@ export async function createTestServices({ home, isPaired = true, stored = {}, .
   await storeRecords(services, stored);
   return { gateway, services, setFault: createFaults(services, gateway).setFault };
 }
+
+/** Returns every value in the plain storage, concatenated. */
+export async function readStoredText({ storage }) {
+  const values = await Promise.all((await storage.getAllKeys()).map((key) => storage.getItem(key)));
+  return values.join('');
+}
