@@ -9,6 +9,16 @@ export const REQUESTS_PER_FLASH = 2;
 const SLOW_REPLY_MS = 200;
 
 /**
+ * Half of the period, or less if that leaves the dark phase a slot for one of the client's reads,
+ * which would otherwise delay a flash. It is never shorter than the on commands take.
+ */
+function computeOnDurationMs(periodMs, lightsPerFlash, timing) {
+  const darkDurationMs = Math.max(periodMs / 2, estimateDeliveryMs(lightsPerFlash + 1, timing));
+  const onDeliveryMs = estimateDeliveryMs(lightsPerFlash, timing);
+  return Math.max(periodMs - darkDurationMs, onDeliveryMs, timing.lightIntervalMs);
+}
+
+/**
  * Returns the time between flashes and the number of bulbs in each. Fewer bulbs per flash come
  * first; the period grows only when a single bulb does not fit or the replies are slow.
  */
@@ -36,7 +46,7 @@ export function planFlashes({ rateHz, lightCount, timing }) {
 
   return {
     periodMs,
-    onDurationMs: Math.max(periodMs / 2, timing.lightIntervalMs),
+    onDurationMs: computeOnDurationMs(periodMs, lightsPerFlash, timing),
     lightsPerFlash,
     effectiveRateHz: Number((MS_PER_SECOND / periodMs).toFixed(1)),
   };

@@ -37,6 +37,12 @@ describe('planFlashes', () => {
     expect(plan).toMatchObject({ lightsPerFlash: 3, effectiveRateHz: 10 });
   });
 
+  it('shortens the flash to leave a slot for a read', () => {
+    const plan = planFlashes({ rateHz: 2, lightCount: 2, timing: STANDARD_TIMING });
+
+    expect(plan).toMatchObject({ periodMs: 500, onDurationMs: 200 });
+  });
+
   it('keeps a bulb on for the per-bulb interval at least', () => {
     const plan = planFlashes({ rateHz: 8, lightCount: 6, timing: MAXIMUM_TIMING });
 

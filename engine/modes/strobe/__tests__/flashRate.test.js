@@ -46,6 +46,17 @@ describe('the strobe rate', () => {
     expect(strobe.listFlashes().map(({ timeMs }) => timeMs)).toEqual([500, 1100, 1350]);
   });
 
+  it('stays even while the client lists the lights', async () => {
+    const strobe = await startTestStrobe({ lightCount: 3 });
+    await advanceTime(1000);
+
+    await Promise.all([strobe.client.listLights(), advanceTime(5000)]);
+
+    const timesMs = strobe.listFlashes().map(({ timeMs }) => timeMs);
+    const intervalsMs = timesMs.slice(1).map((timeMs, index) => timeMs - timesMs[index]);
+    expect(new Set(intervalsMs)).toEqual(new Set([334]));
+  });
+
   it('holds across a restart', async () => {
     const strobe = await startTestStrobe({ rateHz: 2 });
     await advanceTime(300);

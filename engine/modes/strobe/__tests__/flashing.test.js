@@ -59,9 +59,23 @@ describe('Strobe', () => {
     expect(new Set(shownColors).size).toBe(1);
   });
 
+  it('takes over bulbs that ignore commands until a color fade ends', async () => {
+    const strobe = await startTestStrobe({ lightCount: 3 });
+    strobe.stop();
+    const fade = { on: true, xy: [0.2, 0.6], fadeMs: 15_000 };
+    strobe.lightIds.forEach((lightId) => strobe.client.setLight(lightId, fade));
+    await advanceTime(300);
+
+    strobe.restart();
+    await advanceTime(3000);
+
+    const lastFlashes = strobe.listFlashes().slice(-3);
+    expect(lastFlashes.map(({ lights }) => countLitBulbs(lights))).toEqual([1, 1, 1]);
+  });
+
   it('sends nothing after it stops', async () => {
     const strobe = await startTestStrobe();
-    await advanceTime(200);
+    await advanceTime(250);
     strobe.fakeGateway.clearCommands();
 
     strobe.stop();
@@ -133,7 +147,7 @@ describe('Strobe and a selection change', () => {
 
   it('sends nothing more to a bulb that is removed during its flash', async () => {
     const strobe = await startTestStrobe();
-    await advanceTime(200);
+    await advanceTime(250);
     strobe.fakeGateway.clearCommands();
 
     strobe.selectLights([]);
