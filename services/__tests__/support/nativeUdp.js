@@ -2,8 +2,7 @@
 import { Buffer } from 'node:buffer';
 import dgram from 'node:dgram';
 import { DeviceEventEmitter } from 'react-native';
-
-export const LOOPBACK_HOST = '127.0.0.1';
+import { LOOPBACK_HOST } from '../../../dev/simulator/simulator';
 
 const socketsById = new Map();
 
