@@ -64,7 +64,8 @@ export const startApp =
     ];
     await Promise.all([dispatch(connectStoredGateway()), dispatch(refreshMicrophonePermission())]);
 
-    const initialUrl = await links.getInitialUrl();
+    // Android can reject this call, which must not keep the app on its splash screen.
+    const initialUrl = await links.getInitialUrl().catch(() => null);
     if (initialUrl) dispatch(openUrl(initialUrl));
 
     return function stopApp() {

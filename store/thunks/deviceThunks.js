@@ -4,7 +4,7 @@ import { updatePrefs } from '../slices/settingsSlices';
 export const refreshMicrophonePermission =
   () =>
   async (dispatch, getState, { microphone }) => {
-    const microphonePermission = await microphone.getPermission();
+    const microphonePermission = await microphone.getPermission().catch(() => 'undetermined');
     // After one refusal Android can still ask again, but the explanation must stay on the screen.
     const wasDenied = getState().device.microphonePermission === 'denied';
     if (microphonePermission === 'undetermined' && wasDenied) return;
