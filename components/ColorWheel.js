@@ -8,7 +8,7 @@ import { translate } from '../i18n';
 import { getColorName } from '../utils/colorName';
 import { clampToRange } from '../utils/math';
 
-const MAX_DIAMETER = 252;
+const MAX_DIAMETER = 232;
 const THUMB_DIAMETER = 36;
 const HUE_STEP = 15;
 const SATURATION_STEP = 10;

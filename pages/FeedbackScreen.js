@@ -13,7 +13,7 @@ import { translate } from '../i18n';
 import { showToast } from '../store/slices/uiSlice';
 import { countCharacters } from '../utils/text';
 
-/** The field has no maxLength, which would cut pasted text without a word. */
+/** The field has no maxLength, which would silently truncate pasted text. */
 function validateLength(length) {
   if (length === 0) return translate('feedback.error.empty');
   const excessCount = length - MAX_FEEDBACK_LENGTH;
@@ -39,9 +39,9 @@ export default function FeedbackScreen() {
   }
 
   async function handleSubmit() {
+    Keyboard.dismiss();
     setHasSubmitted(true);
     if (error) return;
-    Keyboard.dismiss();
     setMailResult('pending');
     const subject = translate('feedback.subject', { version: appVersion });
     const result = await mail.composeMessage({

@@ -18,7 +18,6 @@ function validateSize(width, height) {
   }
 }
 
-/** A chunk that runs past the end of the file makes the next read throw a RangeError. */
 function validateChunks(file) {
   let offset = SIGNATURE_LENGTH;
   let type;
@@ -30,6 +29,11 @@ function validateChunks(file) {
       validateSize(file.readUInt32BE(dataOffset), file.readUInt32BE(dataOffset + 4));
     }
     offset += dataLength + CHUNK_OVERHEAD;
+    if (offset > file.length) {
+      throw new RangeError(
+        `PNG chunk ends at offset ${offset}, but the file has ${file.length} bytes`,
+      );
+    }
   }
 }
 

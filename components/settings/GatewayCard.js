@@ -34,7 +34,7 @@ export default function GatewayCard() {
       >
         <AppText color="textSecondary">{translate(`settings.speed.${preset}.detail`)}</AppText>
       </PickerRow>
-      <AppText variant="caption" color="textMuted" style={styles.tradeOff}>
+      <AppText variant="caption" color="textMuted">
         {translate('settings.speed.tradeOff')}
       </AppText>
       <UnpairButton />
@@ -44,6 +44,4 @@ export default function GatewayCard() {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: spacing.md },
-  // The text overlaps the picker's touch target, so touches pass through it.
-  tradeOff: { marginTop: -spacing.sm, pointerEvents: 'none' },
 });

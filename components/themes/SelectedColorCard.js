@@ -1,4 +1,4 @@
-/** Changes, moves or deletes the draft's selected color. */
+/** Moves, deletes or changes the selected color. The buttons come first, next to the swatches. */
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/tokens';
 import { translate } from '../../i18n';
@@ -26,10 +26,6 @@ export default function SelectedColorCard({ draft, dispatchDraft }) {
 
   return (
     <Card style={styles.card}>
-      <ColorWheel
-        color={draft.colors[draft.selectedIndex]}
-        onChange={(color) => dispatchDraft(setColor(color))}
-      />
       <View style={styles.buttons}>
         <ColorButton
           icon="arrow-left"
@@ -50,6 +46,10 @@ export default function SelectedColorCard({ draft, dispatchDraft }) {
           onPress={() => dispatchDraft(deleteColor())}
         />
       </View>
+      <ColorWheel
+        color={draft.colors[draft.selectedIndex]}
+        onChange={(color) => dispatchDraft(setColor(color))}
+      />
     </Card>
   );
 }

@@ -66,7 +66,6 @@ const styles = StyleSheet.create({
     borderColor: colors.surface,
   },
   caption: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: spacing.sm,

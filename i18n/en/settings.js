@@ -7,7 +7,8 @@ export default {
   'settings.speed.standard': 'Standard',
   'settings.speed.fast': 'Fast',
   'settings.speed.maximum': 'Maximum',
-  'settings.speed.tradeOff': 'Faster changes more bulbs at once, but can overload the gateway.',
+  'settings.speed.tradeOff':
+    'A higher speed changes more bulbs at once, but can overload the gateway.',
   'settings.speed.standard.detail': '10 commands a second. The safest choice for a long night.',
   'settings.speed.fast.detail': '25 commands a second. Go back if bulbs lag or miss changes.',
   'settings.speed.maximum.detail': 'No overall limit. The gateway may stall and need a restart.',
@@ -19,7 +20,7 @@ export default {
 
   'settings.listening': 'Listening',
   'settings.backgroundListening': 'Background listening',
-  'settings.backgroundListening.description': 'Disco goes on when you leave the app',
+  'settings.backgroundListening.description': 'Keep going when you leave the app',
   'settings.microphone.title': 'Microphone access is off',
   'settings.microphone.message': 'Until you allow it, Disco pauses when you leave the app.',
   'settings.microphone.allow': 'Allow microphone',
@@ -43,7 +44,7 @@ export default {
   'shortcut.all-off.description': 'Switches every bulb off and ends the running show.',
   'shortcut.all-off.phrase': 'Glimbeat off',
   'shortcut.mood.name': 'Start mood',
-  'shortcut.mood.description': 'Starts Mood with the theme you used last.',
+  'shortcut.mood.description': 'Starts Mood with your last theme.',
   'shortcut.mood.phrase': 'Set the mood',
   'shortcut.disco.name': 'Start disco',
   'shortcut.disco.description': 'Starts Disco on your selected lights.',
@@ -66,7 +67,7 @@ export default {
     'Touch and hold it until its menu opens.',
     'Tap “%{name}” to run it, or drag it to the home screen to keep it one tap away.',
   ],
-  'shortcut.android.note': 'An automation app that opens links can use the link too.',
+  'shortcut.android.note': 'The link also works in automation apps.',
 
   'clipboard.failed': 'That couldn’t be copied. Try again.',
 
@@ -75,7 +76,7 @@ export default {
   'feedback.introduction': 'Tell us what worked, what didn’t and which bulbs you have.',
   'feedback.label': 'Your message',
   'feedback.placeholder': 'An idea, a problem or a question',
-  'feedback.hint': 'This opens your mail app. The subject names the app version.',
+  'feedback.hint': 'Glimbeat adds only its version number.',
   'feedback.send': 'Continue to mail',
   'feedback.subject': 'Glimbeat %{version} feedback',
   'feedback.error.empty': 'Write a message first.',
@@ -113,9 +114,9 @@ export default {
   'privacy.seizures.title': 'Flashing lights can cause seizures',
   'privacy.seizures.text':
     'This can happen to people who have never had one. Tell everyone in the room before you start Disco or Strobe.',
-  'privacy.flashRate.title': 'The risk rises above 3 flashes a second',
+  'privacy.flashRate.title': 'Faster flashes raise the risk',
   'privacy.flashRate.text':
-    'Only the Strobe rate slider goes faster than that. No rate is safe for everyone.',
+    'Only the Strobe rate slider goes above 3 flashes a second. No rate is safe for everyone.',
   'privacy.stop.title': 'Stop at once if anyone feels unwell',
   'privacy.stop.text':
     'Stop is one tap away on every tab. If someone has a seizure, get medical help.',

@@ -21,10 +21,10 @@ describe('decodePng', () => {
     expect(() => decodePng(Buffer.from('GIF89a with some more bytes'))).toThrow();
   });
 
-  it('throws for a file truncated anywhere before its last chunk', () => {
+  it('throws for a file truncated at any length', () => {
     const file = createPngFile();
 
-    for (let length = 0; length < file.indexOf('IEND'); length += 1) {
+    for (let length = 0; length < file.length; length += 1) {
       expect(() => decodePng(file.subarray(0, length))).toThrow();
     }
   });
@@ -40,7 +40,7 @@ describe('decodePng', () => {
     const file = createPngFile();
     file.writeUInt32BE(0xffffffff, file.indexOf('IDAT') - 4);
 
-    expect(() => decodePng(file)).toThrow();
+    expect(() => decodePng(file)).toThrow('PNG chunk ends at offset 4294967353');
   });
 
   it('throws for corrupt pixel data', () => {
