@@ -9,22 +9,23 @@ import { createSeededRandom } from '../../utils/random';
 /** Starts Disco on every bulb that `gateway` has listed. `settings` overrides the defaults. */
 export function startDefaultDisco(gateway, settings) {
   const liveEvents = mitt();
+  const config = {
+    settings: { ...DEFAULT_DISCO_SETTINGS, ...settings },
+    palette: PARTY_THEME.colors,
+    lightIds: gateway.getLights().map((light) => light.id),
+    latencyCompensationMs: DEFAULT_PREFS.latencyCompensationMs,
+    hasMicrophone: true,
+    lastTapTimeMs: null,
+  };
   const pipeline = startDiscoPipeline({
     gateway,
     liveEvents,
     random: createSeededRandom(1),
     onStatus: () => {},
     flashClock: { lastFlashTimeMs: -Infinity },
-    config: {
-      settings: { ...DEFAULT_DISCO_SETTINGS, ...settings },
-      palette: PARTY_THEME.colors,
-      lightIds: gateway.getLights().map((light) => light.id),
-      latencyCompensationMs: DEFAULT_PREFS.latencyCompensationMs,
-      hasMicrophone: true,
-      lastTapTimeMs: null,
-    },
+    config,
   });
-  return { ...pipeline, liveEvents };
+  return { ...pipeline, config, liveEvents };
 }
 
 /** Returns microphone-sized buffers. endTimeMs is the first millisecond after the last sample. */

@@ -1,10 +1,10 @@
 /** The level rule: a beat is the frame in which the level rises a margin above its 1 s average. */
 import { computeMean } from '../../utils/math';
+import { FRAME_DURATION_MS } from './captureFormat';
 
 const BASE_MARGIN_DB = 12;
 const MARGIN_DB_PER_SENSITIVITY_STEP = 0.1;
-/** One second of 50 ms frames. */
-const AVERAGED_FRAME_COUNT = 20;
+const AVERAGED_FRAME_COUNT = 1000 / FRAME_DURATION_MS;
 
 export function computeMarginDb(sensitivity) {
   return BASE_MARGIN_DB - sensitivity * MARGIN_DB_PER_SENSITIVITY_STEP;

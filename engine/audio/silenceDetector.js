@@ -1,6 +1,5 @@
 /** Tells silence from the gap between two drum hits, by how long the level stays low. */
-
-export const FRAME_DURATION_MS = 50;
+import { FRAME_DURATION_MS } from './captureFormat';
 
 const SILENCE_DELAY_MS = 500;
 

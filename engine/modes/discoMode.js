@@ -1,6 +1,7 @@
 /** Disco: turns analysis frames and a tapped tempo into light changes. */
 import { createBeatDetector } from '../audio/beatDetector';
-import { FRAME_DURATION_MS, createSilenceDetector } from '../audio/silenceDetector';
+import { FRAME_DURATION_MS } from '../audio/captureFormat';
+import { createSilenceDetector } from '../audio/silenceDetector';
 import { convertPeriodMsToBpm } from '../audio/tapTempo';
 import { createBeatScheduler, MAX_BEAT_INTERVAL_MS } from './disco/beatScheduler';
 import { createBrightnessMapper } from './disco/brightnessMapper';
@@ -75,7 +76,7 @@ export function startDiscoMode({
     isBurst = config.settings.autoDisco && isAudible && burstTrigger.countChange(beatCount);
     // A predicted beat has not sounded yet, so the previous beat stands for its level.
     const bri = computeBrightness(isPredicted ? periodMs : FRAME_DURATION_MS);
-    lightOutput.sendChange({ bri, periodMs, beatCount, isBurst });
+    lightOutput.sendChange({ bri, periodMs, beatCount, isPredicted, isBurst });
 
     clearTimeout(burstTimer);
     if (isBurst) burstTimer = setTimeout(cancelBurst, MAX_BEAT_INTERVAL_MS);

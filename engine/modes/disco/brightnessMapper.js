@@ -1,6 +1,6 @@
 /** Maps the level to a brightness, relative to the recent peak so that quiet music uses the range. */
 import { interpolateLinear } from '../../../utils/math';
-import { FRAME_DURATION_MS } from '../../audio/silenceDetector';
+import { FRAME_DURATION_MS } from '../../audio/captureFormat';
 
 const PEAK_WINDOW_MS = 10_000;
 /** Keeps a sound just above silenceDb from reaching maxBri. */

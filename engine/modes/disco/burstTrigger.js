@@ -1,5 +1,5 @@
 /** Auto Disco's rule: a passage that is loud for the last 30 s starts a burst of 4 beats. */
-import { FRAME_DURATION_MS } from '../../audio/silenceDetector';
+import { FRAME_DURATION_MS } from '../../audio/captureFormat';
 
 const MAX_HISTORY_FRAME_COUNT = 30_000 / FRAME_DURATION_MS;
 const MIN_HISTORY_FRAME_COUNT = 10_000 / FRAME_DURATION_MS;

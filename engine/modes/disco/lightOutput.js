@@ -5,6 +5,7 @@
 import { selectRandomItem } from '../../../utils/random';
 import { createRoundRobin } from '../roundRobin';
 import { createBurstFlasher } from './burstFlasher';
+import { MIN_CHANGE_INTERVAL_MS } from './changeLimiter';
 import { createColorSequence } from './colorSequence';
 import { countLightsPerChange } from './requestBudget';
 import { planSmoothTransition } from './smoothTransition';
@@ -37,10 +38,11 @@ export function createLightOutput({ gateway, random, getConfig }) {
     return darkIds.length;
   }
 
-  function sendChange({ bri, periodMs, beatCount, isBurst }) {
+  function sendChange({ bri, periodMs, beatCount, isPredicted, isBurst }) {
     const { settings } = getConfig();
     if (isBurst && settings.autoStyle === 'strobe') {
-      burstFlasher.sendFlash({ bri, periodMs });
+      // Without a beat grid, the next flash can come as early as the change limiter allows.
+      burstFlasher.sendFlash({ bri, periodMs: isPredicted ? periodMs : MIN_CHANGE_INTERVAL_MS });
       return;
     }
 

@@ -2,7 +2,7 @@
  * Brings every bulb to minBri during silence. It queues only what the gateway takes in the next
  * moment: dimming 50 bulbs at once would hold up the beats for 5 s after a short break.
  */
-import { FRAME_DURATION_MS } from '../../audio/silenceDetector';
+import { FRAME_DURATION_MS } from '../../audio/captureFormat';
 import { createRoundRobin } from '../roundRobin';
 import { computeRequestSpacingMs, countRequestsWithin } from './requestBudget';
 

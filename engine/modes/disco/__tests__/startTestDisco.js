@@ -2,7 +2,7 @@
 import mitt from 'mitt';
 import { PARTY_THEME } from '../../../../constants/builtInThemes';
 import { DEFAULT_DISCO_SETTINGS } from '../../../../constants/defaultSettings';
-import { FRAME_DURATION_MS } from '../../../audio/silenceDetector';
+import { FRAME_DURATION_MS } from '../../../audio/captureFormat';
 import { startDiscoMode } from '../../discoMode';
 
 const STANDARD_TIMING = { requestIntervalMs: 100, lightIntervalMs: 100, replyTimeMs: 10 };
