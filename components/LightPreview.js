@@ -17,7 +17,7 @@ import { MAX_BULB_COUNT } from './HangingBulb';
 import IconTile from './IconTile';
 import LiveBulb from './LiveBulb';
 
-const DEFAULT_HEIGHT = 184;
+const DEFAULT_HEIGHT = 190;
 
 export default function LightPreview({ mode, height = DEFAULT_HEIGHT, children }) {
   const lightIds = useSelector(selectActiveLightIds);

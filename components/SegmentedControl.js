@@ -10,6 +10,7 @@ const INSET = 3;
 export default function SegmentedControl({ label, options, value, onChange }) {
   const { haptics } = useServices();
   const hasSelection = options.some((option) => option.value === value);
+  const unselectedColor = hasSelection ? 'textSecondary' : 'textPrimary';
 
   function selectOption(option) {
     haptics.playSelection();
@@ -34,7 +35,7 @@ export default function SegmentedControl({ label, options, value, onChange }) {
           >
             <AppText
               variant="captionStrong"
-              color={isSelected ? 'accent' : 'textSecondary'}
+              color={isSelected ? 'accent' : unselectedColor}
               maxFontSizeMultiplier={maxFontScales.compact}
               style={styles.label}
             >

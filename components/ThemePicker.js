@@ -11,7 +11,7 @@ import AppText from './AppText';
 import GradientBar from './GradientBar';
 import Touchable from './Touchable';
 
-const TILE_WIDTH = 104;
+const TILE_WIDTH = 96;
 const TILE_GAP = spacing.sm;
 
 export default function ThemePicker({ themeId, onChange }) {
@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
   },
   selectedTile: { padding: 5, borderWidth: 2, borderColor: colors.accent },
   gradient: { height: 38 },
-  name: { paddingHorizontal: spacing.xs },
+  name: { paddingLeft: spacing.xs },
 });

@@ -7,8 +7,7 @@ import AppText from '../AppText';
 
 export default function LevelReadout() {
   const levelDb = useSelector((state) => state.modeStatus.levelDb ?? null);
-  const valueText =
-    levelDb === null ? translate('disco.meter.notListening') : formatDecibels(levelDb);
+  const valueText = levelDb === null ? translate('disco.meter.off') : formatDecibels(levelDb);
 
   return (
     <AppText

@@ -18,7 +18,7 @@ export default {
     'A call or another app may be using it. Until it is free, tap the tempo yourself.',
 
   'disco.meter.label': 'Sound level: %{value}',
-  'disco.meter.notListening': 'Not listening',
+  'disco.meter.off': 'Meter off',
   'disco.meter.change': 'Change',
   'disco.meter.silence': 'Silence',
   'disco.indicator.label': '%{name} indicator',
