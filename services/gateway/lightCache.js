@@ -1,4 +1,5 @@
 /** The last known state of each bulb, from reads and acknowledged writes. Lights are immutable. */
+import { getRequestedOn } from './lightCommand';
 
 /** The gateway acknowledges a write before it transmits it, so it may report the old state. */
 const SETTLE_TIME_MS = 1000;
@@ -13,14 +14,15 @@ export function createLightCache({ onChange, onWrite }) {
     onChange(light);
   }
 
-  function applyWrite(lightId, { on, bri, xy, mired, fadeMs = 0 }) {
+  function applyWrite(lightId, request) {
+    const { bri, xy, mired, fadeMs = 0 } = request;
     const light = lights.get(lightId);
     if (!light) return;
     settledMsById.set(lightId, performance.now() + fadeMs + SETTLE_TIME_MS);
     onWrite(lightId);
     storeLight({
       ...light,
-      on: bri === undefined ? (on ?? light.on) : bri > 0,
+      on: getRequestedOn(request) ?? light.on,
       brightness: bri ?? light.brightness,
       colorXY: xy ?? light.colorXY,
       mired: mired ?? light.mired,

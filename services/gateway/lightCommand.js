@@ -12,6 +12,11 @@ export function isSwitchingOn({ on, bri }) {
   return on ?? bri !== undefined;
 }
 
+/** Returns whether a request switches the bulb on or off, or undefined if it does neither. */
+export function getRequestedOn({ on, bri }) {
+  return bri === undefined ? on : bri > 0;
+}
+
 export function isInstantOff({ on, fadeMs, isRestore }) {
   return on === false && !fadeMs && !isRestore;
 }

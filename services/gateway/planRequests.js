@@ -71,10 +71,12 @@ function createOnRequest(command, light) {
   return { on: true, bri: Math.max(bri, min), ...selectColor(command, light), fadeMs: 0 };
 }
 
-function planOff(command, light) {
-  const { fadeMs } = command;
-  if (!isInstantOff(command)) return light.on ? [{ bri: 0, fadeMs }] : [];
+function planFadeToOff({ fadeMs }, light) {
+  if (light.isSwitchUnconfirmed) return [{ on: false }];
+  return light.on ? [{ bri: 0, fadeMs }] : [];
+}
 
+function planInstantOff({ fadeMs }, light) {
   const isSharp = fadeMs === 0 && light.on && !light.isUncertain;
   const request = isSharp ? { bri: 0, fadeMs } : { on: false };
   return light.isColorFading ? [request, { on: false }] : [request];
@@ -87,7 +89,7 @@ function planRestore(command, light) {
     command.bri === light.brightness &&
     command.mired === light.mired &&
     String(command.xy) === String(light.colorXY);
-  if (isUnchanged && !light.isUncertain) return [];
+  if (isUnchanged && !light.isUncertain && !light.isSwitchUnconfirmed) return [];
 
   const onRequest = createOnRequest(command, light);
   return command.on ? [onRequest] : [onRequest, { on: false }];
@@ -97,13 +99,15 @@ function planRestore(command, light) {
  * Returns the requests for `command`, in order. `lightState` is the cached Light and:
  * - `isColorFading`: a color fade may still be running.
  * - `isUncertain`: the bulb may not be in the cached state.
+ * - `isSwitchUnconfirmed`: the last on or off got no reply, or was sent during a color fade.
  * - `lastLitBrightness`: the brightness before the last fade or sharp off, if any.
  * - `deferralCount`: the consecutive beats whose brightness request was never sent.
  * - `fadeStepMs`: the shortest step of a long fade.
  */
 export function planRequests(command, lightState) {
   if (command.isRestore) return planRestore(command, lightState);
-  if (command.on === false) return planOff(command, lightState);
+  if (isInstantOff(command)) return planInstantOff(command, lightState);
+  if (command.on === false) return planFadeToOff(command, lightState);
   if (!lightState.on) return isSwitchingOn(command) ? [createOnRequest(command, lightState)] : [];
 
   const requests = planChange(command, lightState);

@@ -108,6 +108,19 @@ it('starts the sleep fade after the color fade', async () => {
   expect(gateway.getLight(FIRST_ID).on).toBe(false);
 });
 
+it('still repeats an ignored off when a fade to off replaces it', async () => {
+  const { client, gateway } = await startClient();
+  client.setLight(FIRST_ID, { xy: RED, fadeMs: 800 });
+  await advanceTime(100);
+  client.setLight(FIRST_ID, { on: false });
+  await advanceTime(100);
+
+  client.setLight(FIRST_ID, { on: false, fadeMs: 30_000 });
+  await advanceTime(1000);
+
+  expect(gateway.getLight(FIRST_ID).on).toBe(false);
+});
+
 it('fades only lit bulbs to off', async () => {
   const { client, gateway, setEveryLight } = await startClient();
   client.setLight(FIRST_ID, { on: false });
