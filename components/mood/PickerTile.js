@@ -9,7 +9,7 @@ import PickerSheet from '../PickerSheet';
 import Touchable from '../Touchable';
 
 /** Fits the icon and the label. Tiles that would be narrower wrap to a line each. */
-const MIN_WIDTH = 160;
+const MIN_WIDTH = 156;
 
 export default function PickerTile({ icon, label, description, options, value, onChange }) {
   const [isOpen, setIsOpen] = useState(false);

@@ -10,7 +10,7 @@ import RadialGlow from './RadialGlow';
 import StrobeStatus from './StrobeStatus';
 
 const IDLE_GLOW_OPACITY = 0.45;
-const LIT_GLOW_OPACITY = 1;
+const LIT_GLOW_OPACITY = 0.8;
 
 export default function StrobeStage({ ringColors, hasLights }) {
   const isLit = useSelector((state) => state.session.mode === 'strobe' && !selectIsPaused(state));

@@ -1,7 +1,7 @@
 /** The five strobe types as a row of tiles. `typeColors` has ColorDisc's props for each type. */
 import { StyleSheet, View } from 'react-native';
 import { STROBE_TYPES } from '../../constants/options';
-import { colors, radii, spacing } from '../../constants/tokens';
+import { colors, radii, sizes, spacing } from '../../constants/tokens';
 import useServices from '../../hooks/useServices';
 import { translate } from '../../i18n';
 import AppText from '../AppText';
@@ -29,7 +29,12 @@ export default function StrobeTypePicker({ value, typeColors, onChange }) {
           style={[styles.tile, type === value && styles.selectedTile]}
         >
           <ColorDisc {...typeColors[type]} size={DISC_DIAMETER} />
-          <AppText variant="badge" color={type === value ? 'accent' : 'textPrimary'}>
+          <AppText
+            variant="badge"
+            color={type === value ? 'accent' : 'textPrimary'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {translate(`strobe.type.${type}`)}
           </AppText>
         </Touchable>
@@ -39,11 +44,12 @@ export default function StrobeTypePicker({ value, typeColors, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  // A tile is at least as wide as its label, so large text wraps the row and never a word.
+  row: { flexDirection: 'row', gap: 6 },
+  // The widths follow the labels: five equal tiles would cut "New color" on a small phone.
   tile: {
     flexGrow: 1,
-    minWidth: '17%',
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: 2,

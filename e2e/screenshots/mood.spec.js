@@ -82,7 +82,7 @@ test('after a shake', async ({ page }) => {
 });
 
 test('scrolled, on iOS', async ({ page }) => {
-  await openMood(page, { platform: 'ios', moodSettings: { sleepMin: SLEEP_MIN } });
+  await openMood(page, { os: 'ios', moodSettings: { sleepMin: SLEEP_MIN } });
   await page.getByRole('switch', { name: 'Shake to shuffle' }).click();
   await saveScreenshot(page, 'mood-scrolled-ios');
 });

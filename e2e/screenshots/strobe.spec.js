@@ -40,6 +40,7 @@ test('toggled', async ({ page }) => {
 
 test('custom color', async ({ page }) => {
   await openStrobe(page, { strobeSettings: { type: 'custom' } });
+  await page.getByRole('slider', { name: 'Color wheel' }).scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'strobe-custom-color');
 });
 
