@@ -55,7 +55,7 @@ export default function SelectedColorCard({ draft, dispatchDraft }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.lg },
+  card: { gap: spacing.lg, padding: spacing.md, paddingBottom: spacing.lg },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: {
     flexGrow: 1,

@@ -44,11 +44,11 @@ const styles = StyleSheet.create({
     width: '16.6%',
     maxWidth: 68,
     padding: RING_GAP,
-    borderRadius: radii.control + RING_GAP + RING_WIDTH,
+    borderRadius: radii.small + RING_GAP + RING_WIDTH,
     borderWidth: RING_WIDTH,
     borderColor: colors.transparent,
   },
   selectedCell: { borderColor: colors.white },
-  swatch: { width: '100%', aspectRatio: 1, borderRadius: radii.control },
+  swatch: { width: '100%', aspectRatio: 1, borderRadius: radii.small },
   addButton: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.accentTint },
 });

@@ -2,7 +2,8 @@ export default {
   'settings.status.connected': 'Connected',
   'settings.status.connecting': 'Connecting…',
   'settings.status.lost': 'Not reachable',
-  'settings.replyTime': 'Answers in %{replyTimeMs} ms',
+  // No-break spaces keep the phrase on one line on a narrow phone.
+  'settings.replyTime': 'Answers\u00a0in\u00a0%{replyTimeMs}\u00a0ms',
   'settings.speed': 'Gateway speed',
   'settings.speed.standard': 'Standard',
   'settings.speed.fast': 'Fast',
