@@ -1,4 +1,4 @@
-/** The app's TRÅDFRI driver on Node's sockets, for the command-line tools, tests and benchmarks. */
+/** The TRÅDFRI driver on Node's sockets, for the command-line tools, tests and benchmarks. */
 import { randomBytes } from 'node:crypto';
 import { createSocket } from 'node:dgram';
 import { createTradfriDriver } from '../services/gateway/tradfri/tradfriDriver';
@@ -8,10 +8,11 @@ function browseNoServices() {
   return () => {};
 }
 
+export const nodeTransport = {
+  createSocket: () => createSocket('udp4'),
+  getRandomBytes: randomBytes,
+};
+
 export function createNodeDriver({ browseServices = browseNoServices } = {}) {
-  return createTradfriDriver({
-    createSocket: () => createSocket('udp4'),
-    getRandomBytes: randomBytes,
-    browseServices,
-  });
+  return createTradfriDriver({ ...nodeTransport, browseServices });
 }

@@ -10,7 +10,7 @@ const MORE_FLAG = 0b1000;
 const SIZE_EXPONENT_MASK = 0b111;
 const MIN_BLOCK_SIZE = 16;
 
-/** Ends a transfer whose last block never comes. The gateway's bodies have a few kilobytes at most. */
+/** Ends a transfer whose last block never comes. */
 const MAX_BLOCK_COUNT = 256;
 
 export function createBlockOption({ index, size, hasMore = false }) {

@@ -23,7 +23,7 @@ export function openCoapSession(transport, target, { timeoutMs, flightTimeoutMs,
       onData: client.receiveMessage,
       onConnect() {
         stopWatchingHandshake();
-        resolve({ sendRequest: client.sendRequest, ping: client.ping, close });
+        resolve({ sendRequest, ping: client.ping, close });
       },
       onClose(error) {
         stopWatchingHandshake();
@@ -39,6 +39,13 @@ export function openCoapSession(transport, target, { timeoutMs, flightTimeoutMs,
     function stopWatchingHandshake() {
       clearTimeout(timeoutTimer);
       signal?.removeEventListener('abort', close);
+    }
+
+    async function sendRequest(method, path, body) {
+      const response = await client.sendRequest(method, path, body);
+      // Another copy of the request may still be in transit, and must not undo the next request.
+      if (response.wasRetransmitted) dtlsSession.expireSentRecords();
+      return response;
     }
 
     function close() {

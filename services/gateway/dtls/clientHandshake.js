@@ -1,16 +1,16 @@
 /**
  * The client's side of the PSK handshake (RFC 6347, section 4.2.4), without timers or sockets:
  *
- *   ClientHello                                    -->
- *                                                  <--  HelloVerifyRequest
- *   ClientHello with the cookie                    -->
- *                                                  <--  ServerHello, [ServerKeyExchange], ServerHelloDone
- *   ClientKeyExchange, ChangeCipherSpec, Finished  -->
- *                                                  <--  ChangeCipherSpec, Finished
+ *   client: ClientHello
+ *   server: HelloVerifyRequest (optional, may repeat)
+ *   client: ClientHello with the cookie
+ *   server: ServerHello, ServerKeyExchange (optional), ServerHelloDone
+ *   client: ClientKeyExchange, ChangeCipherSpec, Finished
+ *   server: ChangeCipherSpec, Finished
  */
 import { equalBytes } from '@noble/ciphers/utils.js';
 import { CHANGE_CIPHER_SPEC_RECORD, HANDSHAKE_TYPE } from './constants';
-import { createHandshakeRecord, createMessageAssembler } from './handshakeFraming';
+import { createMessageAssembler } from './handshakeFraming';
 import {
   decodeHelloVerifyRequest,
   decodeServerHello,
@@ -18,6 +18,7 @@ import {
   encodeClientKeyExchange,
 } from './handshakeMessages';
 import { computeVerifyData, deriveSecrets } from './keyDerivation';
+import { createTranscript } from './transcript';
 
 /**
  * `onFlight(records)` receives each group of records to send, and `onKeys` the record layer's keys.
@@ -28,8 +29,7 @@ export function createClientHandshake(
   { onFlight, onKeys, onComplete, onFailure },
 ) {
   const assembler = createMessageAssembler();
-  let nextMessageSequence = 0;
-  let transcript = [];
+  const transcript = createTranscript();
   let serverRandom = null;
   let masterSecret = null;
   /** The handlers of the message types that may come next, or null once the handshake has ended. */
@@ -43,17 +43,11 @@ export function createClientHandshake(
     onFailure(reason);
   }
 
-  function writeMessage(type, body) {
-    const message = { type, messageSequence: nextMessageSequence, body };
-    nextMessageSequence += 1;
-    transcript.push(message);
-    return createHandshakeRecord(message);
-  }
-
   function sendClientHello(cookie) {
     // The cookie exchange is not part of the transcript (RFC 6347, section 4.2.1).
-    transcript = [];
-    onFlight([writeMessage(HANDSHAKE_TYPE.clientHello, encodeClientHello(clientRandom, cookie))]);
+    transcript.clearMessages();
+    const body = encodeClientHello(clientRandom, cookie);
+    onFlight([transcript.addOutgoingMessage(HANDSHAKE_TYPE.clientHello, body)]);
   }
 
   function handleHelloVerifyRequest(message) {
@@ -69,7 +63,7 @@ export function createClientHandshake(
       return;
     }
     serverRandom = hello.random;
-    transcript.push(message);
+    transcript.addReceivedMessage(message);
     handlers = {
       [HANDSHAKE_TYPE.serverKeyExchange]: handleServerKeyExchange,
       [HANDSHAKE_TYPE.serverHelloDone]: handleServerHelloDone,
@@ -78,21 +72,23 @@ export function createClientHandshake(
 
   /** The message holds only an identity hint, which a client ignores (RFC 4279, section 5.2). */
   function handleServerKeyExchange(message) {
-    transcript.push(message);
+    transcript.addReceivedMessage(message);
     handlers = { [HANDSHAKE_TYPE.serverHelloDone]: handleServerHelloDone };
   }
 
   function handleServerHelloDone(message) {
-    transcript.push(message);
+    transcript.addReceivedMessage(message);
     const secrets = deriveSecrets({ psk, clientRandom, serverRandom });
     masterSecret = secrets.masterSecret;
     handlers = { [HANDSHAKE_TYPE.finished]: handleFinished };
     onKeys({ readKeys: secrets.serverKeys, writeKeys: secrets.clientKeys });
-    onFlight([
-      writeMessage(HANDSHAKE_TYPE.clientKeyExchange, encodeClientKeyExchange(identity)),
-      CHANGE_CIPHER_SPEC_RECORD,
-      writeMessage(HANDSHAKE_TYPE.finished, computeVerifyData(masterSecret, 'client', transcript)),
-    ]);
+    const keyExchange = transcript.addOutgoingMessage(
+      HANDSHAKE_TYPE.clientKeyExchange,
+      encodeClientKeyExchange(identity),
+    );
+    const verifyData = computeVerifyData(masterSecret, 'client', transcript);
+    const finished = transcript.addOutgoingMessage(HANDSHAKE_TYPE.finished, verifyData);
+    onFlight([keyExchange, CHANGE_CIPHER_SPEC_RECORD, finished]);
   }
 
   function handleFinished(message) {

@@ -18,7 +18,7 @@ export class UnansweredFinishedError extends GatewayError {
 
 /**
  * Returns the error with which an alert ends the session, or null for a mere warning. Only an alert
- * about the credentials gives 'rejected', because that code makes the app ask for the security code.
+ * about the credentials gives 'rejected', which makes the app ask for the security code.
  */
 export function convertAlertToError([level, description], { isConnected, hasSentCredentials }) {
   if (level !== ALERT_LEVEL.fatal && description !== ALERT_DESCRIPTION.closeNotify) return null;

@@ -16,7 +16,7 @@ const RETRANSMISSION_INTERVAL_MS = 500;
 const CLOSE_NOTIFY = Uint8Array.of(ALERT_LEVEL.warning, ALERT_DESCRIPTION.closeNotify);
 
 /**
- * Starts the handshake and returns `{ send, close }`. Call `send` only after `onConnect()`.
+ * Starts the handshake and returns the session. Call `send` only after `onConnect()`.
  * `onClose(error)` is called once, however the session ends. A flight is retransmitted until it has
  * been unanswered for `flightTimeoutMs`.
  */
@@ -42,7 +42,7 @@ export function startDtlsSession(
     decodeRecords(datagram).forEach(handleRecord),
   );
 
-  /** One datagram holds the whole flight, because Android's sender threads can reorder datagrams. */
+  /** One datagram holds the whole flight: Android's sender threads could reorder several. */
   function sendFlight(records, elapsedMs = 0) {
     clearTimeout(retransmissionTimer);
     if (elapsedMs >= flightTimeoutMs) {
@@ -102,5 +102,9 @@ export function startDtlsSession(
   }
 
   handshake.start();
-  return { send: (data) => sendEncrypted(CONTENT_TYPE.applicationData, data), close };
+  return {
+    send: (data) => sendEncrypted(CONTENT_TYPE.applicationData, data),
+    expireSentRecords: recordLayer.expireSentRecords,
+    close,
+  };
 }

@@ -6,7 +6,7 @@ import { concatBytes } from '@noble/ciphers/utils.js';
 import { decodeList, encodeUint, encodeVector } from './bytes';
 import { CONTENT_TYPE, EPOCH, HANDSHAKE_TYPE } from './constants';
 
-/** Limits on the memory that unauthenticated fragments can claim. A PSK handshake needs far less. */
+/** Limits on the memory that unauthenticated fragments can claim. */
 const MAX_MESSAGE_LENGTH = 2048;
 const MAX_BUFFERED_MESSAGE_COUNT = 8;
 

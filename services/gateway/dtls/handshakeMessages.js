@@ -24,13 +24,20 @@ export function decodeHelloVerifyRequest(body) {
   return reader.isTruncated ? null : request;
 }
 
-/** RFC 5246, section 7.4.1.3. Returns null if `body` is truncated or selects what was not offered. */
-export function decodeServerHello(body) {
-  const reader = new ByteReader(body);
-  const hello = {
+/** Reads the fields with which both ClientHello and ServerHello start. */
+export function readHelloHeader(reader) {
+  return {
     version: reader.readUint(2),
     random: reader.readBytes(RANDOM_LENGTH),
     sessionId: reader.readVector(1),
+  };
+}
+
+/** RFC 5246, section 7.4.1.3. Returns null if `body` is truncated or unsupported. */
+export function decodeServerHello(body) {
+  const reader = new ByteReader(body);
+  const hello = {
+    ...readHelloHeader(reader),
     cipherSuite: reader.readUint(2),
     compressionMethod: reader.readUint(1),
   };

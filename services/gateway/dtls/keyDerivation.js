@@ -4,7 +4,6 @@ import { concatBytes } from '@noble/ciphers/utils.js';
 import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { ByteReader, encodeVector } from './bytes';
-import { encodeHandshakeMessage } from './handshakeFraming';
 
 const MASTER_SECRET_LENGTH = 48;
 const VERIFY_DATA_LENGTH = 12;
@@ -54,11 +53,8 @@ export function deriveSecrets({ psk, clientRandom, serverRandom }) {
   };
 }
 
-/**
- * Returns the body of the Finished message that `sender` ('client' or 'server') sends after the
- * handshake messages in `transcript` (RFC 5246, section 7.4.9).
- */
+/** Returns the body of Finished for `sender`, 'client' or 'server' (RFC 5246, section 7.4.9). */
 export function computeVerifyData(masterSecret, sender, transcript) {
-  const transcriptHash = sha256(concatBytes(...transcript.map(encodeHandshakeMessage)));
-  return computePrf(masterSecret, `${sender} finished`, transcriptHash, VERIFY_DATA_LENGTH);
+  const label = `${sender} finished`;
+  return computePrf(masterSecret, label, transcript.computeHash(), VERIFY_DATA_LENGTH);
 }

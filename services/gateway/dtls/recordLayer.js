@@ -7,12 +7,12 @@ import { concatBytes } from '@noble/ciphers/utils.js';
 import { decryptCcm, encryptCcm, TAG_LENGTH } from './aesCcm';
 import { decodeList, encodeUint, encodeVector } from './bytes';
 import { DTLS_1_2, EPOCH } from './constants';
-import { createReplayWindow } from './replayWindow';
+import { createReplayWindow, REPLAY_WINDOW_SIZE } from './replayWindow';
 
 /** The part of the nonce that precedes the ciphertext in a record (RFC 6655, section 3). */
 const EXPLICIT_NONCE_LENGTH = 8;
 
-/** Accepts any version: a HelloVerifyRequest may carry that of DTLS 1.0 (RFC 6347, section 4.2.1). */
+/** Accepts any version: HelloVerifyRequest may claim DTLS 1.0 (RFC 6347, section 4.2.1). */
 export function decodeRecords(datagram) {
   return decodeList(datagram, (reader) => ({
     type: reader.readUint(1),
@@ -75,6 +75,11 @@ export function createRecordLayer(firstSequenceNumber = 0) {
         encodeRecordNumber(record),
         encodeVector(epoch === EPOCH.encrypted ? encryptBody(keys.writeKeys, record) : body, 2),
       );
+    },
+
+    /** The next encrypted record will push all earlier ones out of the peer's replay window. */
+    expireSentRecords() {
+      nextSequenceNumbers[EPOCH.encrypted] += REPLAY_WINDOW_SIZE;
     },
 
     /**

@@ -1,4 +1,4 @@
-/** Exchanges the security code on the gateway's label for an identity and a key of the app's own. */
+/** Exchanges the security code on the gateway's label for the app's own identity and key. */
 import { bytesToHex } from '@noble/ciphers/utils.js';
 import { COAP_CODE } from '../coap/coapMessages';
 import { openCoapSession } from '../coap/coapSession';

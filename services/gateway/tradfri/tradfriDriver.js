@@ -1,6 +1,6 @@
 /**
- * The driver for the IKEA TRÅDFRI gateway. It only encodes, sends and decodes: queueing, rate limits
- * and reconnection belong to GatewayClient.
+ * The driver for the IKEA TRÅDFRI gateway. It only encodes, sends and decodes: queueing, rate
+ * limits and reconnection belong to GatewayClient.
  */
 import { openCoapSession } from '../coap/coapSession';
 import { createConnection } from './connection';
