@@ -1,10 +1,10 @@
 /** The beat tracker's time base. Its stages count time in hops: one hop is one spectrum. */
 
-/** In Hz. Drums are told apart below 5.5 kHz, and the FFT's cost grows with the rate. */
-export const ANALYSIS_SAMPLE_RATE = 11025;
+/** In Hz. The FFT is the largest cost, and notes need no resolving above 2.8 kHz, half this rate. */
+export const ANALYSIS_SAMPLE_RATE = 5512.5;
 
 /** In samples at ANALYSIS_SAMPLE_RATE: 20 ms. */
-export const HOP_LENGTH = 220;
+export const HOP_LENGTH = 110;
 
 export const HOP_DURATION_MS = (1000 * HOP_LENGTH) / ANALYSIS_SAMPLE_RATE;
 

@@ -6,11 +6,11 @@ import FFT from 'fft.js';
 import { ANALYSIS_SAMPLE_RATE, HOP_LENGTH } from './analysisFormat';
 
 /** In samples: 46 ms, long enough to separate a kick drum from a bass note. */
-const WINDOW_LENGTH = 512;
+const WINDOW_LENGTH = 256;
 const OVERLAP_LENGTH = WINDOW_LENGTH - HOP_LENGTH;
 const BIN_WIDTH_HZ = ANALYSIS_SAMPLE_RATE / WINDOW_LENGTH;
 const LOWEST_BIN = 2;
-const OCTAVE_COUNT = 7;
+const OCTAVE_COUNT = 6;
 const BANDS_PER_OCTAVE = 8;
 
 /** FFT bin indexes, spaced like musical pitch. Bands narrower than a bin merge. */
@@ -22,54 +22,70 @@ const BAND_EDGES = [
   ),
 ];
 
-/** The lower edge of each band. */
-export const BAND_FREQUENCIES_HZ = BAND_EDGES.slice(0, -1).map((bin) => bin * BIN_WIDTH_HZ);
+/** The lower edge of each band. The last band is the treble, which the resampler measures. */
+export const BAND_FREQUENCIES_HZ = BAND_EDGES.map((bin) => bin * BIN_WIDTH_HZ);
 
-/** Keeps a tone from leaking into other bands. Scaled so that a full-scale sine measures about 1. */
+/** Fades the window's ends, which keeps a tone from leaking into other bands. */
 const HANN_WINDOW = Array.from(
   { length: WINDOW_LENGTH },
-  (_, index) => (4 / WINDOW_LENGTH) * Math.sin((Math.PI * index) / WINDOW_LENGTH) ** 2,
+  (_, index) => Math.sin((Math.PI * index) / WINDOW_LENGTH) ** 2,
 );
+/** These scale the sums below to a mean square, so that every band's magnitude is its RMS. */
+const WINDOW_POWER = HANN_WINDOW.reduce((sum, weight) => sum + weight ** 2, 0);
+const FFT_POWER_GAIN = (WINDOW_POWER * WINDOW_LENGTH) / 2;
+
+/** One NaN from a corrupt buffer would stay in the later stages' averages forever. */
+function convertPowerToMagnitude(power) {
+  return Number.isFinite(power) && power > 0 ? Math.sqrt(power) : 0;
+}
 
 /** Calls onSpectrum(magnitudes) after each hop, with one magnitude per BAND_FREQUENCIES_HZ entry. */
 export function createBandSpectrum(onSpectrum) {
   const fft = new FFT(WINDOW_LENGTH);
   const recentSamples = new Float32Array(WINDOW_LENGTH);
+  const recentTreblePowers = new Float32Array(WINDOW_LENGTH);
   const fftInput = new Array(WINDOW_LENGTH).fill(0);
   const fftOutput = fft.createComplexArray();
   let sampleCount = 0;
 
   /** fftOutput holds two numbers per bin: the real and the imaginary part. */
-  function measureBand(bandIndex) {
-    const endIndex = 2 * BAND_EDGES[bandIndex + 1];
+  function measureBandPower(startBin, endBin) {
     let power = 0;
-    for (let index = 2 * BAND_EDGES[bandIndex]; index < endIndex; index += 1) {
+    for (let index = 2 * startBin; index < 2 * endBin; index += 1) {
       const part = fftOutput[index];
       power += part * part;
     }
-    // One NaN from a corrupt buffer would stay in the later stages' averages forever.
-    return Number.isFinite(power) ? Math.sqrt(power) : 0;
+    return power / FFT_POWER_GAIN;
   }
 
   function computeMagnitudes() {
+    let treblePower = 0;
     for (let index = 0; index < WINDOW_LENGTH; index += 1) {
-      fftInput[index] = recentSamples[index] * HANN_WINDOW[index];
+      const weight = HANN_WINDOW[index];
+      fftInput[index] = recentSamples[index] * weight;
+      treblePower += recentTreblePowers[index] * weight * weight;
     }
     fft.realTransform(fftOutput, fftInput);
-    return BAND_FREQUENCIES_HZ.map((_, bandIndex) => measureBand(bandIndex));
+    const powers = BAND_EDGES.slice(1).map((endBin, band) =>
+      measureBandPower(BAND_EDGES[band], endBin),
+    );
+    powers.push(treblePower / WINDOW_POWER);
+    return powers.map(convertPowerToMagnitude);
   }
 
-  /** samples are at ANALYSIS_SAMPLE_RATE. */
-  function addSamples(samples) {
-    let offset = 0;
-    while (offset < samples.length) {
-      const chunk = samples.subarray(offset, offset + WINDOW_LENGTH - sampleCount);
-      recentSamples.set(chunk, sampleCount);
-      offset += chunk.length;
-      sampleCount += chunk.length;
+  /** Takes the resampler's output. */
+  function addSamples({ samples, treblePowers }) {
+    let startIndex = 0;
+    while (startIndex < samples.length) {
+      const endIndex = Math.min(samples.length, startIndex + WINDOW_LENGTH - sampleCount);
+      recentSamples.set(samples.subarray(startIndex, endIndex), sampleCount);
+      recentTreblePowers.set(treblePowers.subarray(startIndex, endIndex), sampleCount);
+      sampleCount += endIndex - startIndex;
+      startIndex = endIndex;
       if (sampleCount === WINDOW_LENGTH) {
         onSpectrum(computeMagnitudes());
         recentSamples.copyWithin(0, HOP_LENGTH);
+        recentTreblePowers.copyWithin(0, HOP_LENGTH);
         sampleCount = OVERLAP_LENGTH;
       }
     }

@@ -5,18 +5,20 @@
 import { HOP_DURATION_MS, countHops } from './analysisFormat';
 import { createBandSpectrum } from './bandSpectrum';
 import { shouldLock } from './confidenceGate';
-import { CORRECTED_CONTINUITY, ESTIMATED_CONTINUITY, TAPPED_CONTINUITY } from './continuity';
+import { CORRECTED_ORIGIN, ESTIMATED_ORIGIN, TAPPED_ORIGIN, continuesTempo } from './continuity';
 import { REGISTER_COUNT, createOnsetMeter } from './onsetStrength';
 import { createPhaseEstimator } from './phaseEstimator';
 import { createResampler } from './resampler';
 import { createTempoEstimator } from './tempoEstimator';
 
 /** Tempo and phase change slowly, and estimating them costs more than several hops do. */
-const ESTIMATE_INTERVAL_HOPS = countHops(240);
+const ESTIMATE_INTERVAL_HOPS = countHops(360);
+/** The tempo is estimated this long before the phase, so that no one buffer pays for both. */
+const TEMPO_LEAD_HOPS = countHops(60);
 /** While a guest is tapping, the grid follows the taps unchanged. */
 const TAP_OVERRIDE_HOPS = countHops(2000);
 /** A sound's onset strength peaks this long after its start, near the middle of the FFT window. */
-const ONSET_DELAY_MS = 33;
+const ONSET_DELAY_MS = 36;
 const NO_ONSETS = new Array(REGISTER_COUNT).fill(0);
 
 /** In every function, endTimeMs is the time of the last sample added. */
@@ -27,7 +29,7 @@ export function createBeatTracker() {
   const tempoEstimator = createTempoEstimator();
   const phaseEstimator = createPhaseEstimator();
   let hopsUntilEstimate = ESTIMATE_INTERVAL_HOPS;
-  /** null, or { periodHops, beatAgeHops } with the fields of a continuity. */
+  let tempo = null;
   let grid = null;
   let isLocked = false;
 
@@ -37,23 +39,22 @@ export function createBeatTracker() {
     if (grid) grid.beatAgeHops += 1;
   }
 
-  function estimateGrid() {
-    const tempo = tempoEstimator.estimateTempo(grid);
-    const expected = tempo.isExpected ? grid : null;
-    grid = {
-      ...(expected?.isFromTap ? CORRECTED_CONTINUITY : ESTIMATED_CONTINUITY),
-      periodHops: tempo.periodHops,
-      beatAgeHops: phaseEstimator.estimateBeatAge(tempo.periodHops, expected),
-    };
+  function updateGrid() {
+    const { periodHops } = tempo;
+    const isCorrected = continuesTempo(grid, periodHops) && grid.isFromTap;
+    const beatAgeHops = phaseEstimator.estimateBeatAge(periodHops, grid);
+    grid = { ...(isCorrected ? CORRECTED_ORIGIN : ESTIMATED_ORIGIN), periodHops, beatAgeHops };
     isLocked = shouldLock(tempo, isLocked);
   }
 
   function handleSpectrum(magnitudes) {
     advanceHop(onsetMeter.measureOnsets(magnitudes));
     hopsUntilEstimate -= 1;
-    if (hopsUntilEstimate > 0) return;
-    hopsUntilEstimate = ESTIMATE_INTERVAL_HOPS;
-    estimateGrid();
+    if (hopsUntilEstimate === TEMPO_LEAD_HOPS) tempo = tempoEstimator.estimateTempo(grid);
+    if (hopsUntilEstimate === 0) {
+      updateGrid();
+      hopsUntilEstimate = ESTIMATE_INTERVAL_HOPS;
+    }
   }
 
   /** Returns the start time of a sound whose onset strength peaks at the last hop. */
@@ -72,7 +73,7 @@ export function createBeatTracker() {
 
   function applyTap({ periodMs, beatTimeMs }, endTimeMs) {
     grid = {
-      ...TAPPED_CONTINUITY,
+      ...TAPPED_ORIGIN,
       periodHops: periodMs / HOP_DURATION_MS,
       beatAgeHops: (getLastHopTimeMs(endTimeMs) - beatTimeMs) / HOP_DURATION_MS,
     };

@@ -1,31 +1,27 @@
 /**
- * How firmly the next estimate is tied to the current beat grid, by the grid's origin. Without this,
- * two readings of a rhythm that score about the same would alternate.
+ * Tells whether a candidate continues the current beat grid. The estimators favor such candidates,
+ * because two readings of a rhythm that score about the same would otherwise alternate.
  *
- * A candidate continues the grid if its tempo is within maxTempoRatio, and its phase within
- * maxShiftBeats. Its tempo and phase scores are then multiplied by tempoBonus and phaseBonus.
+ * A grid is { periodHops, beatAgeHops } with the fields of one of the three origins below.
  */
 
-/** The tracker's own estimate yields to any clearly better one. */
-export const ESTIMATED_CONTINUITY = {
-  isFromTap: false,
-  maxTempoRatio: 1.02,
-  tempoBonus: 1.1,
-  maxShiftBeats: 0.12,
-  phaseBonus: 1.07,
-};
-
-/** A tap that was fitted to the music holds until the music stops supporting it: the next song. */
-export const CORRECTED_CONTINUITY = {
-  ...ESTIMATED_CONTINUITY,
-  isFromTap: true,
-  tempoBonus: 3,
-  phaseBonus: 20,
-};
+/** The tracker's own estimate. */
+export const ESTIMATED_ORIGIN = { isFromTap: false, maxTempoRatio: 1.02, maxShiftBeats: 0.12 };
 
 /** Taps are imprecise, so the first estimate after them searches more widely. */
-export const TAPPED_CONTINUITY = {
-  ...CORRECTED_CONTINUITY,
-  maxTempoRatio: 1.1,
-  maxShiftBeats: 0.25,
-};
+export const TAPPED_ORIGIN = { isFromTap: true, maxTempoRatio: 1.1, maxShiftBeats: 0.25 };
+
+/** An estimate that continues a tapped grid. It holds until another tempo takes over. */
+export const CORRECTED_ORIGIN = { ...ESTIMATED_ORIGIN, isFromTap: true };
+
+export function continuesTempo(grid, periodHops) {
+  if (!grid) return false;
+  const ratio = periodHops / grid.periodHops;
+  return Math.max(ratio, 1 / ratio) <= grid.maxTempoRatio;
+}
+
+export function continuesPhase(grid, { periodHops, beatAgeHops }) {
+  if (!continuesTempo(grid, periodHops)) return false;
+  const shiftBeats = (beatAgeHops - grid.beatAgeHops) / periodHops;
+  return Math.abs(shiftBeats - Math.round(shiftBeats)) <= grid.maxShiftBeats;
+}

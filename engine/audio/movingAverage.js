@@ -15,3 +15,12 @@ export function createMovingAverage(memoryMs) {
     return average;
   };
 }
+
+/** Below this, onset strength is the ripple of a steady tone or silence, and is not amplified. */
+const MIN_POWER = 0.001;
+
+/** Returns a function that takes one squared onset strength per hop and returns the moving RMS. */
+export function createMovingRms(memoryMs) {
+  const updatePower = createMovingAverage(memoryMs);
+  return (power) => Math.sqrt(updatePower(power) + MIN_POWER);
+}

@@ -6,8 +6,8 @@ import { computeMean, interpolateLinear } from '../../utils/math';
 import { BAND_FREQUENCIES_HZ } from './bandSpectrum';
 import { createMovingAverage } from './movingAverage';
 
-/** The lower edge of each register: kick drum; bass and snare body; voices; cymbals and claps. */
-const REGISTER_FREQUENCIES_HZ = [0, 150, 400, 1500];
+/** The lower edge of each register: kick drum; bass and snare body; melody; cymbals and claps. */
+const REGISTER_FREQUENCIES_HZ = [0, 150, 400, 2750];
 export const REGISTER_COUNT = REGISTER_FREQUENCIES_HZ.length;
 
 const REGISTER_START_BANDS = REGISTER_FREQUENCIES_HZ.map((registerHz) =>
@@ -21,7 +21,7 @@ const OVERALL_MAGNITUDE_SHARE = 0.15;
 /** -140 dBFS. Prevents a division by zero in digital silence. */
 const MIN_MAGNITUDE = 1e-7;
 /** Steady noise also has rises. Subtracting their mean leaves what stands out. */
-const BASELINE_MEMORY_MS = 1000;
+const BASELINE_MEMORY_MS = 2000;
 
 export function createOnsetMeter() {
   const magnitudeAverages = BAND_FREQUENCIES_HZ.map(() => createMovingAverage(MAGNITUDE_MEMORY_MS));

@@ -6,6 +6,8 @@
  * alternate on the beats, while the sounds between the beats are the same each time.
  */
 import { countHops } from './analysisFormat';
+import { continuesPhase } from './continuity';
+import { createMovingRms } from './movingAverage';
 import { REGISTER_COUNT } from './onsetStrength';
 
 /** Several bars, so that one syncopated bar does not move the beat. */
@@ -14,6 +16,8 @@ const MEMORY_HOPS = countHops(10_000);
 const WEIGHTS_BY_AGE = Float64Array.from({ length: HISTORY_LENGTH }, (_, age) =>
   Math.exp(-age / MEMORY_HOPS),
 );
+/** Onsets are divided by their recent RMS, so that one knock on the table cannot outweigh a song. */
+const RMS_MEMORY_MS = 700;
 
 /** About one bin per hop at 120 BPM. */
 const BINS_PER_BEAT = 24;
@@ -23,6 +27,9 @@ const SMOOTHING_WEIGHTS = [0.5, 0.75, 1, 0.75, 0.5];
 const SMOOTHING_RADIUS = (SMOOTHING_WEIGHTS.length - 1) / 2;
 /** The share of the weaker beat that is subtracted, which favors sounds that alternate. */
 const REPETITION_PENALTY = 0.4;
+/** The factor by which another phase must outscore the current one, or a tapped one, to take over. */
+const CONTINUITY_BONUS = 1.15;
+const TAP_BONUS = 20;
 
 /** Returns the smoothed sum of the onset strengths at each bin of the cycle. Bin 0 is the present. */
 function foldHistory(strengthsByAge, periodHops) {
@@ -49,33 +56,27 @@ function scoreBin(cycles, bin) {
   }, 0);
 }
 
-function computeBonus(beatAgeHops, periodHops, expected) {
-  if (!expected) return 1;
-  const shiftBeats = (beatAgeHops - expected.beatAgeHops) / periodHops;
-  const isNearby = Math.abs(shiftBeats - Math.round(shiftBeats)) <= expected.maxShiftBeats;
-  return isNearby ? expected.phaseBonus : 1;
-}
-
 export function createPhaseEstimator() {
   const histories = Array.from({ length: REGISTER_COUNT }, () => new Float64Array(HISTORY_LENGTH));
+  const updateRms = createMovingRms(RMS_MEMORY_MS);
 
   function addOnsets(strengths) {
+    const rms = updateRms(Math.hypot(...strengths) ** 2);
     histories.forEach((strengthsByAge, register) => {
       strengthsByAge.copyWithin(1, 0);
-      strengthsByAge[0] = strengths[register];
+      strengthsByAge[0] = strengths[register] / rms;
     });
   }
 
-  /**
-   * Returns the number of hops since the last beat.
-   * expected is null or { beatAgeHops, maxShiftBeats, phaseBonus }; see continuity.js.
-   */
+  /** Returns the hops since the last beat. expected is the current grid (see continuity.js), or null. */
   function estimateBeatAge(periodHops, expected) {
     const cycles = histories.map((strengthsByAge) => foldHistory(strengthsByAge, periodHops));
+    const bonus = expected?.isFromTap ? TAP_BONUS : CONTINUITY_BONUS;
     let best = { beatAgeHops: 0, score: -Infinity };
     for (let bin = 0; bin < BINS_PER_BEAT; bin += 1) {
       const beatAgeHops = (bin / BINS_PER_BEAT) * periodHops;
-      const score = scoreBin(cycles, bin) * computeBonus(beatAgeHops, periodHops, expected);
+      const isExpected = continuesPhase(expected, { periodHops, beatAgeHops });
+      const score = scoreBin(cycles, bin) * (isExpected ? bonus : 1);
       if (score > best.score) best = { beatAgeHops, score };
     }
     return best.beatAgeHops;

@@ -5,21 +5,25 @@
  */
 import { HOP_DURATION_MS } from './analysisFormat';
 import { MAX_LAG_HOPS, createAutocorrelation } from './autocorrelation';
-import { createMovingAverage } from './movingAverage';
+import { continuesTempo } from './continuity';
+import { createMovingAverage, createMovingRms } from './movingAverage';
 import { REGISTER_COUNT } from './onsetStrength';
 import { convertBpmToPeriodMs } from './tapTempo';
 
 const convertBpmToHops = (bpm) => convertBpmToPeriodMs(bpm) / HOP_DURATION_MS;
 
 /** Music outside this range is tracked at double or half its tempo. */
-const MIN_PERIOD_HOPS = convertBpmToHops(184);
+const MIN_PERIOD_HOPS = convertBpmToHops(182);
 const MAX_PERIOD_HOPS = convertBpmToHops(85);
 /** A rhythm fits several related tempos. Those near the usual dance tempo are preferred. */
 const PREFERRED_PERIOD_HOPS = convertBpmToHops(140);
 const PREFERENCE_WIDTH_OCTAVES = 0.7;
+/** The factor by which another tempo must outscore the current one, or a tapped one, to take over. */
+const CONTINUITY_BONUS = 1.1;
+const TAP_BONUS = 3;
 /** Ratios between successive candidate periods. The fine search covers one coarse step each way. */
-const COARSE_STEP_RATIO = 1.006;
-const FINE_STEP_RATIO = 1.001;
+const COARSE_STEP_RATIO = 1.01;
+const FINE_STEP_RATIO = 1.0015;
 
 const SIXTEENTHS_PER_BEAT = 4;
 /** For a lag of 1 to 16 sixteenth notes: whole beats count most, then eighth notes. */
@@ -29,10 +33,8 @@ const LAG_WEIGHTS = [1, 3, 1, 7, 1, 3, 1, 7, 1, 3, 1, 7, 1, 3, 1, 7];
 const TEMPO_MEMORY_MS = 4000;
 /** Shows promptly that the beat has stopped. */
 const RECENT_MEMORY_MS = 1000;
-/** Each register is scaled to a variance of 1, so that no register or loud passage dominates. */
-const VARIANCE_MEMORY_MS = 1000;
-/** Below this, onset strength is the ripple of a steady tone or silence, and is not amplified. */
-const MIN_VARIANCE = 0.001;
+/** Each register is scaled to an RMS of 1, so that no register or loud passage dominates. */
+const RMS_MEMORY_MS = 1000;
 /** Subtracting the trend keeps the sharp attack of a drum and removes the slow one of a syllable. */
 const TREND_MEMORY_MS = 60;
 
@@ -67,16 +69,14 @@ function findBestPeriod(minHops, maxHops, stepRatio, scorePeriod) {
 export function createTempoEstimator() {
   const autocorrelation = createAutocorrelation(TEMPO_MEMORY_MS);
   const recentAutocorrelation = createAutocorrelation(RECENT_MEMORY_MS);
-  const varianceAverages = Array.from({ length: REGISTER_COUNT }, () =>
-    createMovingAverage(VARIANCE_MEMORY_MS),
-  );
+  const rmsMeters = Array.from({ length: REGISTER_COUNT }, () => createMovingRms(RMS_MEMORY_MS));
   const updateTrend = createMovingAverage(TREND_MEMORY_MS);
 
   function addOnsets(strengths) {
-    const totalStrength = strengths.reduce((sum, strength, register) => {
-      const variance = varianceAverages[register](strength ** 2);
-      return sum + strength / Math.sqrt(variance + MIN_VARIANCE);
-    }, 0);
+    const totalStrength = strengths.reduce(
+      (sum, strength, register) => sum + strength / rmsMeters[register](strength ** 2),
+      0,
+    );
     const attack = totalStrength - updateTrend(totalStrength);
     autocorrelation.addValue(attack);
     recentAutocorrelation.addValue(attack);
@@ -93,27 +93,25 @@ export function createTempoEstimator() {
       MIN_PERIOD_HOPS,
       MAX_PERIOD_HOPS,
       COARSE_STEP_RATIO,
-      (periodHops) =>
-        measureConfidence(autocorrelation, periodHops) * computePreference(periodHops),
+      (periodHops) => {
+        const bonus = continuesTempo(expected, periodHops) ? CONTINUITY_BONUS : 1;
+        return (
+          measureConfidence(autocorrelation, periodHops) * computePreference(periodHops) * bonus
+        );
+      },
     );
-    if (!expected) return { ...best, isExpected: false };
+    if (!expected?.isFromTap) return best.periodHops;
 
-    const nearby = searchAround(expected.periodHops, expected.maxTempoRatio, COARSE_STEP_RATIO);
-    const preference = expected.isFromTap ? 1 : computePreference(nearby.periodHops);
-    const isExpected = nearby.score * preference * expected.tempoBonus > best.score;
-    return { ...(isExpected ? nearby : best), isExpected };
+    // A tapped tempo is exempt from the range and the preference.
+    const tapped = searchAround(expected.periodHops, expected.maxTempoRatio, COARSE_STEP_RATIO);
+    return tapped.score * TAP_BONUS > best.score ? tapped.periodHops : best.periodHops;
   }
 
-  /**
-   * expected is null or { periodHops, maxTempoRatio, tempoBonus, isFromTap }; see continuity.js.
-   * The result's isExpected is false when another tempo has taken over.
-   */
+  /** expected is the current grid (see continuity.js), or null. */
   function estimateTempo(expected) {
-    const selected = selectPeriod(expected);
-    const refined = searchAround(selected.periodHops, COARSE_STEP_RATIO, FINE_STEP_RATIO);
+    const refined = searchAround(selectPeriod(expected), COARSE_STEP_RATIO, FINE_STEP_RATIO);
     return {
       periodHops: refined.periodHops,
-      isExpected: selected.isExpected,
       confidence: refined.score,
       recentConfidence: measureConfidence(recentAutocorrelation, refined.periodHops),
     };
