@@ -26,6 +26,7 @@ export function startColorCycle({ gateway, random, config: initialConfig, onSche
   let config = initialConfig;
   let colorsByLightId = sequence.assignColors(config);
   let cycleTimer = null;
+  let isSending = false;
 
   function cancelNextCycle() {
     clearTimeout(cycleTimer);
@@ -41,6 +42,11 @@ export function startColorCycle({ gateway, random, config: initialConfig, onSche
       const [scaledColor] = scaleSaturation([color], intensity);
       const command = { on: true, bri: brightness, ...convertHsvToLightColor(scaledColor), fadeMs };
       gateway.setLight(lightId, command, { nextCommandInMs: cycleMs });
+    });
+
+    isSending = true;
+    gateway.waitUntilIdle().then(() => {
+      isSending = false;
     });
 
     cancelNextCycle();
@@ -63,7 +69,9 @@ export function startColorCycle({ gateway, random, config: initialConfig, onSche
     config = nextConfig;
     if (config.shakeCount > previousConfig.shakeCount) sequence.shuffleOrder(config);
     const needsNewColors = hasColorInputChanged(previousConfig, config);
-    if (needsNewColors) colorsByLightId = sequence.assignColors(config);
+    if (needsNewColors) {
+      colorsByLightId = sequence.assignColors(config, { isInterrupting: isSending });
+    }
     if (needsNewColors || hasCommandInputChanged(previousConfig, config)) sendColors(SHORT_FADE_MS);
   }
 

@@ -23,6 +23,19 @@ export function createColorSequence({ random, getLight }) {
   let orderSeed = null;
   let colorsByLightId = new Map();
 
+  function isShowingColor(lightId, color, intensity) {
+    const [scaledColor] = scaleSaturation([color], intensity);
+    return String(getLight(lightId)?.colorXY) === String(convertHsvToXy(scaledColor));
+  }
+
+  /** After an interrupted cycle the bulbs change in any order, so none may take another's color. */
+  function selectUnshownColors({ settings, palette, lightIds }) {
+    const colors = shuffleItems(listDistinctColors(palette, 2 * lightIds.length), random);
+    const isShown = (color) => lightIds.some((id) => isShowingColor(id, color, settings.intensity));
+    // At intensity 0 every color is white, and therefore shown.
+    return [...colors.filter((color) => !isShown(color)), ...colors];
+  }
+
   function selectColorsWithoutRepeats({ settings, palette, lightIds }) {
     const colors = listDistinctColors(palette, lightIds.length + 1);
     const heldColors = lightIds.map((lightId) => {
@@ -45,12 +58,17 @@ export function createColorSequence({ random, getLight }) {
     );
   }
 
-  /** Returns the current cycle's colors for the mode's config, as a Map from light id to HSV. */
-  function assignColors(config) {
-    const colors =
-      config.settings.samePolicy === 'never'
-        ? selectColorsWithoutRepeats(config)
-        : selectColorsInOrder(config);
+  function selectColors(config, isInterrupting) {
+    if (config.settings.samePolicy !== 'never') return selectColorsInOrder(config);
+    return isInterrupting ? selectUnshownColors(config) : selectColorsWithoutRepeats(config);
+  }
+
+  /**
+   * Returns the current cycle's colors for the mode's config, as a Map from light id to HSV.
+   * `isInterrupting` means that the previous colors have not reached every bulb yet.
+   */
+  function assignColors(config, { isInterrupting = false } = {}) {
+    const colors = selectColors(config, isInterrupting);
     colorsByLightId = new Map(config.lightIds.map((lightId, index) => [lightId, colors[index]]));
     return colorsByLightId;
   }
