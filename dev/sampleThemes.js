@@ -14,6 +14,6 @@ export const SUNSET_THEME = createUserTheme(
 
 export const TWELVE_COLOR_THEME = createUserTheme(
   'birthday',
-  'Åsa’s fortieth birthday party',
+  'Crayfish party in the garden',
   Array.from({ length: 12 }, (_, index) => index * 30),
 );

@@ -1,7 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { translate } from '../i18n';
+import { setHasUnsavedInput } from '../store/slices/uiSlice';
 
 /**
  * While hasUnsavedInput, holds back every action that would remove the screen: the header button,
@@ -9,6 +11,7 @@ import { translate } from '../i18n';
  * `closeScreen` leaves without asking.
  */
 export default function useDiscardGuard(hasUnsavedInput) {
+  const dispatch = useDispatch();
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState(null);
   const [isClosing, setIsClosing] = useState(false);
@@ -17,6 +20,13 @@ export default function useDiscardGuard(hasUnsavedInput) {
     Keyboard.dismiss();
     setPendingAction(data.action);
   });
+
+  useEffect(() => {
+    dispatch(setHasUnsavedInput(hasUnsavedInput));
+    return () => {
+      dispatch(setHasUnsavedInput(false));
+    };
+  }, [dispatch, hasUnsavedInput]);
 
   // An effect, because the guard is released only by the render that follows closeScreen.
   useEffect(() => {

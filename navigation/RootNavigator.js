@@ -21,14 +21,19 @@ const NAVIGATION_THEME = {
   colors: { ...DarkTheme.colors, primary: colors.accent, background: colors.background },
 };
 
+// By default iOS 26 swipes back from anywhere, which competes with sliders and the color wheel.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export default function RootNavigator() {
   const isPaired = useSelector(selectIsPaired);
+  // Credentials can expire at any moment, and changing the set of screens would lose the input.
+  const hasUnsavedInput = useSelector((state) => state.ui.hasUnsavedInput);
   const isExpired = useSelector((state) => state.connection.status === 'expired');
 
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {isPaired ? (
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        {isPaired || hasUnsavedInput ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="ThemeEditor" component={ThemeEditorScreen} />

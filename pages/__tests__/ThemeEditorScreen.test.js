@@ -168,3 +168,14 @@ describe('leaving', () => {
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 });
+
+it('keeps the draft when the credentials expire, and asks for the code after saving', async () => {
+  const { gateway } = await renderNewThemeEditor();
+  enterThemeName('Porto');
+  gateway.expireCredentials();
+  await advanceTime(20_000);
+
+  await pressControl('Save theme');
+
+  expect(screen.getByText('The gateway needs its code again')).toBeOnTheScreen();
+});

@@ -14,6 +14,7 @@ export const uiSlice = createSlice({
     /** The latest toast: `{ id, kind: 'error' | 'success' | 'info', message }`. */
     toast: null,
     requestedTab: null,
+    hasUnsavedInput: false,
   },
   reducers: {
     openPrompt(state, { payload: prompt }) {
@@ -25,6 +26,9 @@ export const uiSlice = createSlice({
     showToast(state, { payload: { kind, message } }) {
       state.toast = { id: (state.toast?.id ?? 0) + 1, kind, message };
     },
+    setHasUnsavedInput(state, { payload: hasUnsavedInput }) {
+      state.hasUnsavedInput = hasUnsavedInput;
+    },
     requestTab(state, { payload: tabName }) {
       state.requestedTab = tabName;
     },
@@ -35,4 +39,5 @@ export const uiSlice = createSlice({
     }),
 });
 
-export const { openPrompt, closePrompt, showToast, requestTab } = uiSlice.actions;
+export const { openPrompt, closePrompt, showToast, setHasUnsavedInput, requestTab } =
+  uiSlice.actions;
