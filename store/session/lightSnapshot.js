@@ -8,6 +8,13 @@ export function createLightSnapshot(dispatch, gateway) {
   /** The promise of the restore after Stop, until its last command has been sent. */
   let pendingRestore = null;
 
+  const listSavedIds = () => [...savedLightsById.keys()];
+
+  function discardSnapshot() {
+    pendingRestore = null;
+    savedLightsById.clear();
+  }
+
   /** Strobe and Disco's bursts can be stopped in their dark phase. */
   function switchLightsOn(lightIds) {
     lightIds.forEach((id) => gateway.setLight(id, { on: true }, { isUrgent: true }));
@@ -26,7 +33,7 @@ export function createLightSnapshot(dispatch, gateway) {
     cancelRestore() {
       if (pendingRestore === null) return;
       pendingRestore = null;
-      gateway.cancelPendingCommands();
+      gateway.cancelPendingCommands(listSavedIds());
     },
 
     /** Saves the lights that joined the session and releases those that were deselected. */
@@ -37,24 +44,21 @@ export function createLightSnapshot(dispatch, gateway) {
         .forEach((light) => savedLightsById.set(light.id, light));
 
       const { lightIds: selectedIds } = state.selection;
-      const deselectedIds = [...savedLightsById.keys()].filter((id) => !selectedIds.includes(id));
+      const deselectedIds = listSavedIds().filter((id) => !selectedIds.includes(id));
       if (deselectedIds.length === 0) return;
       releaseLights(deselectedIds, state);
       deselectedIds.forEach((id) => savedLightsById.delete(id));
     },
 
     async restoreLights(state) {
-      releaseLights([...savedLightsById.keys()], state);
+      releaseLights(listSavedIds(), state);
       const restore = dispatch(flushCommands());
       pendingRestore = restore;
       await restore;
-      if (pendingRestore === restore) this.discardSnapshot();
+      if (pendingRestore === restore) discardSnapshot();
     },
 
-    discardSnapshot() {
-      pendingRestore = null;
-      savedLightsById.clear();
-    },
+    discardSnapshot,
 
     /** Leaves the lights in a state that can last while the app is suspended. */
     prepareForSuspension(state) {

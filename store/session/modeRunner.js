@@ -67,8 +67,8 @@ export function createModeRunner(dispatch, { gateway, liveEvents, random }) {
     stopObsoleteMode(state) {
       if (running === null || running.mode === selectRunnableMode(state)) return;
       running.instance.stop();
+      gateway.cancelPendingCommands(running.config.lightIds);
       running = null;
-      gateway.cancelPendingCommands();
       dispatch(clearModeStatus());
     },
 
