@@ -1,14 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import {
-  countBlinks,
-  dragSlider,
-  getSlider,
-  isLedLit,
-  openDisco,
-  startDisco,
-  tapTempo,
-} from '../support/discoScreen';
-import { advanceTime, pressControl } from '../support/renderApp';
+import { countBlinks, isLedLit, openDisco, startDisco, tapTempo } from '../support/discoScreen';
+import { advanceTime, dragSlider, getSlider, pressControl } from '../support/renderApp';
 
 describe('microphone denied', () => {
   it('explains that the music cannot be heard', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { openMood, pickOption } from '../support/moodScreen';
-import { advanceTime, pressControl } from '../support/renderApp';
+import { openMood } from '../support/moodScreen';
+import { advanceTime, pickOption, pressControl } from '../support/renderApp';
 
 /** Shorter than the time between two requests, so every state of the bulbs is sampled. */
 const SAMPLE_INTERVAL_MS = 50;

@@ -28,13 +28,6 @@ export async function startDisco(options) {
   return app;
 }
 
-export const getSlider = (name) => screen.getByRole('adjustable', { name });
-
-export async function dragSlider(name, value) {
-  fireEvent(getSlider(name), 'valueChange', value);
-  await advanceTime(0);
-}
-
 /** Returns at the moment of the last tap. */
 export async function tapTempo({ tapCount, intervalMs }) {
   for (let tapIndex = 0; tapIndex < tapCount; tapIndex += 1) {

@@ -1,5 +1,4 @@
 /** Operates the Mood tab of the rendered app. */
-import { fireEvent, screen } from '@testing-library/react-native';
 import { createColorHome } from '../../dev/fakeHomes';
 import { openTab, pressControl, renderApp } from './renderApp';
 
@@ -14,11 +13,4 @@ export async function startMood(options) {
   const app = await openMood(options);
   await pressControl('Start mood');
   return app;
-}
-
-/** The picker has the same label as the control that opens it, and is rendered after it. */
-export async function pickOption(label, value) {
-  await pressControl(label);
-  fireEvent(screen.getAllByLabelText(label).at(-1), 'valueChange', String(value));
-  await pressControl('Done');
 }

@@ -1,10 +1,10 @@
 /** Operates the Strobe tab of the rendered app. */
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createColorHome } from '../../dev/fakeHomes';
-import { advanceTime, openTab, renderApp } from './renderApp';
+import { advanceTime, openTab, renderApp, setSwitch } from './renderApp';
 import { RETURNING_USER_PREFS } from './testServices';
 
 /** Opens Strobe with three color bulbs. Other options go to renderApp. */
@@ -19,10 +19,7 @@ export async function openStrobe({
   return app;
 }
 
-export async function setKeepStrobing(isOn) {
-  fireEvent(screen.getByRole('switch', { name: 'Keep strobing' }), 'valueChange', isOn);
-  await advanceTime(0);
-}
+export const setKeepStrobing = (isOn) => setSwitch('Keep strobing', isOn);
 
 /** Emits the native events itself, because fireGestureHandler always ends a gesture at once. */
 function emitHoldStates(...states) {

@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { openDisco, startDisco, tapTempo } from '../../__tests__/support/discoScreen';
 import {
+  advanceTime,
   dragSlider,
   getSlider,
-  openDisco,
-  startDisco,
-  tapTempo,
-} from '../../__tests__/support/discoScreen';
-import { advanceTime, pressControl } from '../../__tests__/support/renderApp';
+  pressControl,
+  setSwitch,
+} from '../../__tests__/support/renderApp';
 import { createColorHome } from '../../dev/fakeHomes';
 
 const WARNING_TITLE = 'Flashing lights can cause seizures';
@@ -174,7 +174,7 @@ describe('style', () => {
   it('offers the burst style once Auto Disco is on', async () => {
     await openDisco();
 
-    fireEvent(screen.getByRole('switch', { name: 'Auto Disco' }), 'valueChange', true);
+    await setSwitch('Auto Disco', true);
 
     expect(screen.getByRole('radio', { name: 'Strobe' })).toBeChecked();
   });

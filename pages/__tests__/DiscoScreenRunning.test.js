@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { countBlinks, isLedLit, openDisco, startDisco } from '../../__tests__/support/discoScreen';
-import { advanceTime, pressControl } from '../../__tests__/support/renderApp';
+import { advanceTime, pressControl, setSwitch } from '../../__tests__/support/renderApp';
 import { createColorHome } from '../../dev/fakeHomes';
 
 /** The fake microphone plays 124 BPM. Its first loud passage starts after 11.6 s. */
@@ -44,7 +44,7 @@ describe('status', () => {
     await startDisco();
     await advanceTime(LOCK_TIME_MS);
 
-    fireEvent(screen.getByRole('switch', { name: 'Beat sync' }), 'valueChange', false);
+    await setSwitch('Beat sync', false);
     await advanceTime(1000);
 
     expect(screen.queryByText('On the beat')).not.toBeOnTheScreen();

@@ -1,7 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { dragSlider } from '../../__tests__/support/discoScreen';
-import { openMood, pickOption, startMood } from '../../__tests__/support/moodScreen';
-import { advanceTime, pressControl } from '../../__tests__/support/renderApp';
+import { openMood, startMood } from '../../__tests__/support/moodScreen';
+import {
+  advanceTime,
+  dragSlider,
+  pickOption,
+  pressControl,
+  setSwitch,
+} from '../../__tests__/support/renderApp';
 import { createColorHome } from '../../dev/fakeHomes';
 import { convertHsvToXy } from '../../utils/color';
 
@@ -50,7 +55,7 @@ describe('the controls of a running Mood', () => {
 
   it('shows the new policy after a shake, once shake is switched on', async () => {
     const { services } = await startMood({ random: () => 0.9 });
-    fireEvent(screen.getByRole('switch', { name: 'Shake to shuffle' }), 'valueChange', true);
+    await setSwitch('Shake to shuffle', true);
     await advanceTime(0);
 
     await act(async () => services.accelerometer.emitShake());

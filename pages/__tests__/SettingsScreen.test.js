@@ -1,5 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, pressControl, renderApp } from '../../__tests__/support/renderApp';
+import { screen } from '@testing-library/react-native';
+import {
+  advanceTime,
+  changeControl,
+  pickOption,
+  pressControl,
+  renderApp,
+} from '../../__tests__/support/renderApp';
 import { createColorHome } from '../../dev/fakeHomes';
 import { createStorageDriver } from '../../store/persistence/storageDriver';
 
@@ -7,11 +13,6 @@ async function renderSettings(options) {
   const app = await renderApp(options);
   await pressControl('Settings');
   return app;
-}
-
-async function changeValue(role, name, value) {
-  fireEvent(screen.getByRole(role, { name }), 'valueChange', value);
-  await advanceTime(0);
 }
 
 async function readStoredPrefs({ storage }) {
@@ -66,9 +67,8 @@ describe('gateway', () => {
 describe('preferences', () => {
   it('stores the gateway speed', async () => {
     const { services } = await renderSettings();
-    await pressControl('Gateway speed');
 
-    fireEvent(screen.getAllByLabelText('Gateway speed').at(-1), 'valueChange', 'fast');
+    await pickOption('Gateway speed', 'fast');
 
     expect(await readStoredPrefs(services)).toMatchObject({ rateLimitPreset: 'fast' });
   });
@@ -80,7 +80,7 @@ describe('preferences', () => {
   ])('stores %s', async (name, role, value, expectedPrefs) => {
     const { services } = await renderSettings();
 
-    await changeValue(role, name, value);
+    await changeControl(role, name, value);
 
     expect(await readStoredPrefs(services)).toMatchObject(expectedPrefs);
   });

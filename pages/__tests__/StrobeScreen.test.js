@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { dragSlider } from '../../__tests__/support/discoScreen';
-import { advanceTime, openTab, pressControl } from '../../__tests__/support/renderApp';
+import { advanceTime, dragSlider, openTab, pressControl } from '../../__tests__/support/renderApp';
 import {
   cancelHold,
   collectFlashes,
