@@ -41,7 +41,7 @@ export function createFakeGateway({
     faults,
     /** Every write that reached the device: `{ timeMs, lightId, ...fields }`. */
     commands: [],
-    /** Every request that arrived through `driver`, refused ones included: `{ timeMs, method }`. */
+    /** Every request sent through `driver`, arrived or not: `{ timeMs, method, resourceId }`. */
     requests: [],
     device: createFakeGatewayDevice({
       bulbs,
@@ -84,7 +84,7 @@ export function createFakeGateway({
   gateway.driver = createFakeGatewayDriver({
     gateway,
     sessions,
-    onRequest: (method) => appendToLog(gateway.requests, { method }),
+    onRequest: (request) => appendToLog(gateway.requests, request),
   });
   return gateway;
 }

@@ -51,9 +51,9 @@ export function createFakeGatewayDriver({ gateway, sessions, onRequest }) {
     const isDeliverable = () => sessions.has(connection) && hasAddress(address);
 
     async function sendRequest(method, ...parameters) {
+      onRequest({ method, resourceId: parameters[0] });
       const options = { isDeliverable, timeoutMs: REQUEST_TIMEOUT_MS, signal };
       const result = await exchangeMessage(options, () => {
-        onRequest(method);
         if (faults.isRefusing && method !== 'ping') {
           throw new GatewayError('refused', `The gateway refused ${method}`);
         }

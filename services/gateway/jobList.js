@@ -24,7 +24,7 @@ export function createJobList({ lightCache, rateLimiter, onLightFailure }) {
 
   function addCommand(lightId, command) {
     if (!lightJobs.has(lightId)) {
-      const options = { lightCache, getFadeStepMs, onFailure: onLightFailure };
+      const options = { lightCache, rateLimiter, getFadeStepMs, onFailure: onLightFailure };
       lightJobs.set(lightId, new LightJob(lightId, options));
     }
     const job = lightJobs.get(lightId);

@@ -23,9 +23,10 @@ export class LightJob {
   history = new WriteHistory();
   refusalCount = 0;
 
-  constructor(lightId, { lightCache, getFadeStepMs, onFailure }) {
+  constructor(lightId, { lightCache, rateLimiter, getFadeStepMs, onFailure }) {
     this.lightId = lightId;
     this.lightCache = lightCache;
+    this.rateLimiter = rateLimiter;
     this.getFadeStepMs = getFadeStepMs;
     this.onFailure = onFailure;
   }
@@ -113,7 +114,7 @@ export class LightJob {
     const { pending } = this;
     this.history.recordWrite({ request, remainingRequests, slotMs, light: this.light });
     await connection.writeLight(this.lightId, request);
-    this.history.recordReply(request);
+    this.history.recordReply(request, this.rateLimiter.estimateArrivalMs());
     this.refusalCount = 0;
     pending.remainingRequests = remainingRequests;
     if (this.pending === pending && remainingRequests.length === 0) this.pending = null;

@@ -8,6 +8,8 @@ const REQUEST_INTERVALS_MS = { standard: 100, fast: 40, maximum: 0 };
 const BACKOFF_RANGE_MS = { min: 500, max: 2000 };
 /** Low enough that one retransmitted request does not make the gateway count as slow. */
 const REPLY_TIME_SMOOTHING = 0.25;
+/** The driver repeats a request after this time without a reply. */
+const RETRANSMISSION_DELAY_MS = 250;
 
 const MIN_FADE_STEP_MS = 1000;
 /** Fade steps use at most one slot in three. */
@@ -20,7 +22,18 @@ export function createRateLimiter() {
   let backoffEndMs = -Infinity;
   let replyTimeMs = null;
 
+  /**
+   * Returns when the request that was just answered reached the gateway. An unusually late reply
+   * answers a retransmission, and the next request must keep its distance from that.
+   */
+  function estimateArrivalMs() {
+    const nowMs = performance.now();
+    const thresholdMs = Math.max(RETRANSMISSION_DELAY_MS, 2 * (replyTimeMs ?? 0));
+    return nowMs - lastSlotMs >= thresholdMs ? nowMs : lastSlotMs;
+  }
+
   return {
+    estimateArrivalMs,
     getLastSlotMs: () => lastSlotMs,
     getNextSlotMs: () => Math.max(lastSlotMs + requestIntervalMs, backoffEndMs),
     getTiming: () => ({ requestIntervalMs, lightIntervalMs: LIGHT_INTERVAL_MS, replyTimeMs }),
@@ -34,6 +47,7 @@ export function createRateLimiter() {
       lastSlotMs = slotMs;
     },
     recordReply(elapsedMs) {
+      lastSlotMs = estimateArrivalMs();
       backoffMs = 0;
       replyTimeMs = interpolateLinear(replyTimeMs ?? elapsedMs, elapsedMs, REPLY_TIME_SMOOTHING);
     },

@@ -2,10 +2,6 @@
 import { getRequestedOn, hasColor } from './lightCommand';
 import { FADE_MARGIN_MS } from './planRequests';
 
-function isColorFade(request) {
-  return request.fadeMs > 0 && hasColor(request);
-}
-
 export class WriteHistory {
   lastSlotMs = -Infinity;
   /** The end of the last color fade, with its margin. */
@@ -20,24 +16,25 @@ export class WriteHistory {
   /** `light` is the cached Light before the write. */
   recordWrite({ request, remainingRequests, slotMs, light }) {
     this.unansweredCount += 1;
-    this.lastSlotMs = slotMs;
+    this.recordStartTime(request, slotMs);
     if (getRequestedOn(request) === !light.on) this.isSwitchUnconfirmed = true;
-    if (isColorFade(request)) this.colorFadeEndMs = slotMs + request.fadeMs + FADE_MARGIN_MS;
     if (request.bri === 0) this.lastLitBrightness = light.brightness;
     const defersBrightness = remainingRequests.some(({ bri }) => bri !== undefined);
     this.deferralCount = defersBrightness ? this.deferralCount + 1 : 0;
   }
 
-  recordReply(request) {
-    this.unansweredCount -= 1;
+  recordReply(request, arrivalMs) {
     const on = getRequestedOn(request);
     if (on !== undefined) this.isSwitchUnconfirmed = !on && this.lastSlotMs < this.colorFadeEndMs;
-    // After a retransmission, the fade began with the reply and not with the slot.
-    const fadeEndMs = performance.now() + (request.fadeMs ?? 0);
-    if (isColorFade(request)) this.colorFadeEndMs = Math.max(this.colorFadeEndMs, fadeEndMs);
-    if (request.bri === undefined) return;
-    this.brightnessFadeEndMs = fadeEndMs;
-    this.unansweredCount = 0;
+    this.unansweredCount = request.bri === undefined ? this.unansweredCount - 1 : 0;
+    this.recordStartTime(request, arrivalMs);
+  }
+
+  recordStartTime(request, startMs) {
+    const { bri, fadeMs = 0 } = request;
+    this.lastSlotMs = startMs;
+    if (fadeMs > 0 && hasColor(request)) this.colorFadeEndMs = startMs + fadeMs + FADE_MARGIN_MS;
+    if (bri !== undefined) this.brightnessFadeEndMs = startMs + fadeMs;
   }
 
   /** Returns the fields that planRequests needs beside the cached Light. */

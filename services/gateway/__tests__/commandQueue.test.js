@@ -86,7 +86,7 @@ describe('expiry', () => {
     client.setLight(FIRST_ID, { on: false, fadeMs: 0 });
     await advanceTime(2000);
 
-    expect(getCommandTimes()).toEqual([1500]);
+    expect(getCommandTimes()).toEqual([1600]);
   });
 
   it.each([

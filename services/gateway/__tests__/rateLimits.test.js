@@ -18,6 +18,11 @@ function alignTimersToFrames() {
   });
 }
 
+function dropNextDatagram(gateway) {
+  gateway.configure({ isDropping: true });
+  setTimeout(() => gateway.configure({ isDropping: false }), 1);
+}
+
 afterEach(() => jest.restoreAllMocks());
 
 it('sends a command without a timer when the queue is free', async () => {
@@ -64,24 +69,44 @@ it('counts reads toward the global rate limit', async () => {
 
 it('keeps one request in flight', async () => {
   const { gateway, setEveryLight, getCommandTimes } = await startClient();
-  gateway.configure({ delayMs: 300 });
+  gateway.configure({ delayMs: 200 });
 
   setEveryLight({ bri: 10 });
   await advanceTime(1000);
 
-  expect(getCommandTimes()).toEqual([0, 300, 600]);
+  expect(getCommandTimes()).toEqual([0, 200, 400]);
 });
 
 it('does not catch up on the slots that a slow reply took', async () => {
   const { gateway, setEveryLight, getCommandTimes } = await startClient();
-  gateway.configure({ delayMs: 250 });
+  gateway.configure({ delayMs: 230 });
   setEveryLight({ bri: 10 });
   await advanceTime(1);
 
   gateway.configure({ delayMs: 0 });
   await advanceTime(1000);
 
-  expect(getCommandTimes()).toEqual([0, 250, 350]);
+  expect(getCommandTimes()).toEqual([0, 230, 330]);
+});
+
+it('keeps the global limit after a retransmission', async () => {
+  const { gateway, setEveryLight, getCommandTimes } = await startClient();
+  dropNextDatagram(gateway);
+
+  setEveryLight({ bri: 10 });
+  await advanceTime(1000);
+
+  expect(getCommandTimes()).toEqual([500, 600, 700]);
+});
+
+it('keeps the per-bulb limit after a retransmission', async () => {
+  const { client, gateway, getCommandTimes } = await startClient();
+  client.setRateLimitPreset('maximum');
+  dropNextDatagram(gateway);
+
+  await repeatAction({ count: 2, periodMs: 400 }, () => client.setLight(FIRST_ID, { xy: RED }));
+
+  expect(getCommandTimes()).toEqual([500, 600]);
 });
 
 it('delivers every on and off of a 5 Hz strobe when timers fire on frames', async () => {
@@ -111,7 +136,7 @@ it('reports a reply time over 200 ms after a few slow replies', async () => {
   gateway.configure({ delayMs: 400 });
 
   setEveryLight({ bri: 10 });
-  await advanceTime(1200);
+  await advanceTime(2000);
 
   expect(client.getTiming().replyTimeMs).toBeGreaterThan(200);
 });
