@@ -11,7 +11,7 @@ import { JOB_PRIORITY } from './jobPriority';
  * on time, since the lateness would otherwise add up and cost one slot in seven.
  */
 const TIMER_TOLERANCE_MS = 20;
-/** Fewer than mark a bulb as unreachable, so a refusing gateway never marks one. */
+/** Below LightJob's MAX_REFUSAL_COUNT, so a refusing gateway is lost before a bulb is marked. */
 const REFUSALS_BEFORE_PROBE = 2;
 
 export function createCommandQueue({ lightCache, rateLimiter, onLightFailure, onConnectionError }) {
@@ -117,8 +117,8 @@ export function createCommandQueue({ lightCache, rateLimiter, onLightFailure, on
       jobList.addCommand(lightId, command);
       scheduleDispatch();
     },
-    cancelCommands() {
-      jobList.cancelCommands();
+    cancelCommands(lightIds) {
+      jobList.cancelCommands(lightIds);
       scheduleDispatch();
     },
     cancelNonUrgentJobs() {

@@ -118,8 +118,9 @@ export function createGatewayClient(driver) {
   }
 
   function setAll(on) {
-    queue.cancelCommands();
-    lightCache.getLights().forEach(({ id }) => setLight(id, { on }, { isUrgent: true }));
+    const lightIds = lightCache.getLights().map(({ id }) => id);
+    queue.cancelCommands(lightIds);
+    lightIds.forEach((id) => setLight(id, { on }, { isUrgent: true }));
   }
 
   function restoreLights(lights) {

@@ -95,8 +95,8 @@ export function createJobList({ lightCache, rateLimiter, onLightFailure }) {
     selectNextJob,
     finishTurn,
     hasPendingCommand: () => [...lightJobs.values()].some((job) => job.isPending),
-    cancelCommands() {
-      cancelJobs((job) => job instanceof LightJob);
+    cancelCommands(lightIds) {
+      cancelJobs((job) => lightIds.includes(job.lightId));
     },
     cancelNonUrgentJobs(error) {
       cancelJobs((job) => job.priority !== JOB_PRIORITY.urgent, error);

@@ -109,10 +109,20 @@ describe('cancelPendingCommands', () => {
     setEveryLight({ xy: RED, fadeMs: 10_000 });
     await advanceTime(0);
 
-    client.cancelPendingCommands();
+    client.cancelPendingCommands([FIRST_ID, SECOND_ID, THIRD_ID]);
     await advanceTime(5000);
 
     expect(getCommandLightIds()).toEqual([FIRST_ID]);
+  });
+
+  it('leaves the commands of other bulbs', async () => {
+    const { client, setEveryLight, getCommandLightIds } = await startClient();
+    setEveryLight({ bri: 10 });
+
+    client.cancelPendingCommands([FIRST_ID, THIRD_ID]);
+    await advanceTime(1000);
+
+    expect(getCommandLightIds()).toEqual([SECOND_ID]);
   });
 
   it('still holds the next command until a running fade has ended', async () => {
@@ -120,7 +130,7 @@ describe('cancelPendingCommands', () => {
     client.setLight(FIRST_ID, { xy: RED, fadeMs: 800 });
     await advanceTime(0);
 
-    client.cancelPendingCommands();
+    client.cancelPendingCommands([FIRST_ID]);
     client.setLight(FIRST_ID, { xy: BLUE });
     await advanceTime(2000);
 
@@ -146,7 +156,7 @@ describe('waitUntilIdle', () => {
     setEveryLight({ bri: 10 });
     const idlePromise = client.waitUntilIdle();
 
-    client[method]();
+    client[method]([FIRST_ID, SECOND_ID, THIRD_ID]);
 
     await expect(idlePromise).resolves.toBeUndefined();
   });
