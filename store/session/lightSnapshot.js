@@ -5,6 +5,8 @@ import { flushCommands } from '../thunks/lightThunks';
 
 export function createLightSnapshot(dispatch, gateway) {
   const savedLightsById = new Map();
+  /** Deselected lights whose restore is still queued. Selected again, they keep their snapshot. */
+  const releasedLightsById = new Map();
   /** The promise of the restore after Stop, until its last command has been sent. */
   let pendingRestore = null;
 
@@ -41,13 +43,19 @@ export function createLightSnapshot(dispatch, gateway) {
       const joinedIds = selectActiveLightIds(state).filter((id) => !savedLightsById.has(id));
       state.lights.items
         .filter(({ id }) => joinedIds.includes(id))
-        .forEach((light) => savedLightsById.set(light.id, light));
+        .forEach((light) =>
+          savedLightsById.set(light.id, releasedLightsById.get(light.id) ?? light),
+        );
 
       const { lightIds: selectedIds } = state.selection;
       const deselectedIds = listSavedIds().filter((id) => !selectedIds.includes(id));
       if (deselectedIds.length === 0) return;
       releaseLights(deselectedIds, state);
-      deselectedIds.forEach((id) => savedLightsById.delete(id));
+      deselectedIds.forEach((id) => {
+        releasedLightsById.set(id, savedLightsById.get(id));
+        savedLightsById.delete(id);
+      });
+      gateway.waitUntilIdle().then(() => releasedLightsById.clear());
     },
 
     async restoreLights(state) {

@@ -74,6 +74,19 @@ it('restores a light as soon as it is deselected', async () => {
   expect(gateway.getLight(FIRST_LIGHT_ID)).toEqual(lightsBefore[0]);
 });
 
+it('keeps the snapshot of a light that is reselected before its restore is sent', async () => {
+  const { dispatch, gateway, lightsBefore } = await startSession('strobe');
+  dispatch(stopMode());
+  dispatch(startMode('strobe'));
+  dispatch(setLightsSelected([FIRST_LIGHT_ID], false));
+  dispatch(setLightsSelected([FIRST_LIGHT_ID], true));
+
+  dispatch(stopMode());
+  await advanceTime(2000);
+
+  expect(gateway.getLights()).toEqual(lightsBefore);
+});
+
 it('leaves a light off that was switched off during the mode', async () => {
   const { dispatch, gateway } = await startSession('disco');
 
