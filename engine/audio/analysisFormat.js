@@ -1,6 +1,6 @@
 /** The beat tracker's time base. Its stages count time in hops: one hop is one spectrum. */
 
-/** In Hz. The FFT is the largest cost, and notes need no resolving above 2.8 kHz, half this rate. */
+/** In Hz. Low, to keep the FFT small: everything above half this rate counts as one treble band. */
 export const ANALYSIS_SAMPLE_RATE = 5512.5;
 
 /** In samples at ANALYSIS_SAMPLE_RATE: 20 ms. */

@@ -3,6 +3,7 @@ import { createAudioClock } from './audioClock';
 import { createBeatTracker } from './beatTracker';
 import { FRAME_DURATION_MS } from './captureFormat';
 import { createLevelMeter } from './levelMeter';
+import { createResampler } from './resampler';
 
 /** After a longer loss of audio, such as a phone call, the tracker's history is out of date. */
 const MAX_GAP_MS = 3000;
@@ -10,6 +11,7 @@ const MAX_GAP_MS = 3000;
 /** onFrame receives { timeMs, levelDb, beatGrid }. Times are on the performance.now() clock. */
 export function createAudioAnalyzer({ onFrame }) {
   const clock = createAudioClock();
+  const resampler = createResampler();
   const levelMeter = createLevelMeter();
   let beatTracker = createBeatTracker();
   let lastSampleTimeMs = performance.now();
@@ -38,8 +40,9 @@ export function createAudioAnalyzer({ onFrame }) {
     while (offset < samples.length) {
       const missingCount = Math.max(1, Math.round(frameRemainingMs / sampleDurationMs));
       const chunk = samples.subarray(offset, offset + missingCount);
-      levelMeter.addSamples(chunk);
-      beatTracker.addSamples(chunk, sampleRate);
+      const resampled = resampler.resampleBuffer(chunk, sampleRate);
+      levelMeter.addEnergy(resampled.inputEnergy, chunk.length);
+      beatTracker.addSamples(resampled);
       offset += chunk.length;
       lastSampleTimeMs = startTimeMs + offset * sampleDurationMs;
       frameRemainingMs -= chunk.length * sampleDurationMs;

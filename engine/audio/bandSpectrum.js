@@ -44,7 +44,7 @@ export function createBandSpectrum(onSpectrum) {
   const fft = new FFT(WINDOW_LENGTH);
   const recentSamples = new Float32Array(WINDOW_LENGTH);
   const recentTreblePowers = new Float32Array(WINDOW_LENGTH);
-  const fftInput = new Array(WINDOW_LENGTH).fill(0);
+  const fftInput = new Float64Array(WINDOW_LENGTH);
   const fftOutput = fft.createComplexArray();
   let sampleCount = 0;
 

@@ -1,6 +1,6 @@
 /**
  * Predicts beats from the audio so far, so that a light command can leave before its beat:
- * resampler -> band spectrum -> onset strength -> tempo -> phase -> confidence gate.
+ * resampled audio -> band spectrum -> onset strength -> tempo -> phase -> confidence gate.
  */
 import { HOP_DURATION_MS, countHops } from './analysisFormat';
 import { createBandSpectrum } from './bandSpectrum';
@@ -8,7 +8,6 @@ import { shouldLock } from './confidenceGate';
 import { CORRECTED_ORIGIN, ESTIMATED_ORIGIN, TAPPED_ORIGIN, continuesTempo } from './continuity';
 import { REGISTER_COUNT, createOnsetMeter } from './onsetStrength';
 import { createPhaseEstimator } from './phaseEstimator';
-import { createResampler } from './resampler';
 import { createTempoEstimator } from './tempoEstimator';
 
 /** Tempo and phase change slowly, and estimating them costs more than several hops do. */
@@ -18,12 +17,11 @@ const TEMPO_LEAD_HOPS = countHops(60);
 /** While a guest is tapping, the grid follows the taps unchanged. */
 const TAP_OVERRIDE_HOPS = countHops(2000);
 /** A sound's onset strength peaks this long after its start, near the middle of the FFT window. */
-const ONSET_DELAY_MS = 36;
+const ONSET_DELAY_MS = 33;
 const NO_ONSETS = new Array(REGISTER_COUNT).fill(0);
 
 /** In every function, endTimeMs is the time of the last sample added. */
 export function createBeatTracker() {
-  const resampler = createResampler();
   const spectrum = createBandSpectrum(handleSpectrum);
   const onsetMeter = createOnsetMeter();
   const tempoEstimator = createTempoEstimator();
@@ -41,10 +39,10 @@ export function createBeatTracker() {
 
   function updateGrid() {
     const { periodHops } = tempo;
-    const isCorrected = continuesTempo(grid, periodHops) && grid.isFromTap;
+    isLocked = shouldLock(tempo, isLocked);
+    const isCorrected = isLocked && continuesTempo(grid, periodHops) && grid.isFromTap;
     const beatAgeHops = phaseEstimator.estimateBeatAge(periodHops, grid);
     grid = { ...(isCorrected ? CORRECTED_ORIGIN : ESTIMATED_ORIGIN), periodHops, beatAgeHops };
-    isLocked = shouldLock(tempo, isLocked);
   }
 
   function handleSpectrum(magnitudes) {
@@ -60,10 +58,6 @@ export function createBeatTracker() {
   /** Returns the start time of a sound whose onset strength peaks at the last hop. */
   function getLastHopTimeMs(endTimeMs) {
     return endTimeMs - spectrum.getPendingHopFraction() * HOP_DURATION_MS - ONSET_DELAY_MS;
-  }
-
-  function addSamples(samples, sampleRate) {
-    spectrum.addSamples(resampler.resampleBuffer(samples, sampleRate));
   }
 
   /** Accounts for lost audio, so that the onsets before and after it stay on one grid. */
@@ -89,5 +83,5 @@ export function createBeatTracker() {
     };
   }
 
-  return { addSamples, addGap, applyTap, getBeatGrid };
+  return { addSamples: spectrum.addSamples, addGap, applyTap, getBeatGrid };
 }

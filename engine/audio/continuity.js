@@ -9,9 +9,9 @@
 export const ESTIMATED_ORIGIN = { isFromTap: false, maxTempoRatio: 1.02, maxShiftBeats: 0.12 };
 
 /** Taps are imprecise, so the first estimate after them searches more widely. */
-export const TAPPED_ORIGIN = { isFromTap: true, maxTempoRatio: 1.1, maxShiftBeats: 0.25 };
+export const TAPPED_ORIGIN = { isFromTap: true, maxTempoRatio: 1.1, maxShiftBeats: 0.18 };
 
-/** An estimate that continues a tapped grid. It holds until another tempo takes over. */
+/** An estimate that continues a tapped grid. It holds until the beat stops or changes tempo. */
 export const CORRECTED_ORIGIN = { ...ESTIMATED_ORIGIN, isFromTap: true };
 
 export function continuesTempo(grid, periodHops) {

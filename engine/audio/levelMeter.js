@@ -1,29 +1,25 @@
-/** Measures the RMS level of the samples added since the last reading. */
+/** Measures the RMS level of the audio added since the last reading. */
 
 /** Digital silence would otherwise measure -Infinity. */
 const MIN_LEVEL_DB = -100;
 
 export function createLevelMeter() {
-  let sumOfSquares = 0;
-  let sampleCount = 0;
+  let totalEnergy = 0;
+  let totalSampleCount = 0;
 
-  function addSamples(samples) {
-    let sum = 0;
-    for (let index = 0; index < samples.length; index += 1) {
-      const sample = samples[index];
-      sum += sample * sample;
-    }
-    sumOfSquares += sum;
-    sampleCount += samples.length;
+  /** energy is the sum of the squares of sampleCount samples. */
+  function addEnergy(energy, sampleCount) {
+    totalEnergy += energy;
+    totalSampleCount += sampleCount;
   }
 
   /** Returns the level in dBFS and starts the next measurement. */
   function takeLevelDb() {
-    const levelDb = 10 * Math.log10(sumOfSquares / sampleCount);
-    sumOfSquares = 0;
-    sampleCount = 0;
+    const levelDb = 10 * Math.log10(totalEnergy / totalSampleCount);
+    totalEnergy = 0;
+    totalSampleCount = 0;
     return Number.isFinite(levelDb) ? Math.max(MIN_LEVEL_DB, levelDb) : MIN_LEVEL_DB;
   }
 
-  return { addSamples, takeLevelDb };
+  return { addEnergy, takeLevelDb };
 }

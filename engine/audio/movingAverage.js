@@ -1,4 +1,9 @@
+/** Averages over the recent hops, in constant memory. */
 import { countHops } from './analysisFormat';
+
+const RMS_MEMORY_MS = 1000;
+/** Below this, onset strength is the ripple of a hum or a held chord, and is not amplified. */
+const MIN_POWER = 0.025;
 
 /**
  * Returns a function that takes one value per hop and returns the exponential moving average. Until
@@ -16,11 +21,8 @@ export function createMovingAverage(memoryMs) {
   };
 }
 
-/** Below this, onset strength is the ripple of a steady tone or silence, and is not amplified. */
-const MIN_POWER = 0.001;
-
 /** Returns a function that takes one squared onset strength per hop and returns the moving RMS. */
-export function createMovingRms(memoryMs) {
-  const updatePower = createMovingAverage(memoryMs);
+export function createMovingRms() {
+  const updatePower = createMovingAverage(RMS_MEMORY_MS);
   return (power) => Math.sqrt(updatePower(power) + MIN_POWER);
 }

@@ -17,7 +17,7 @@ const REGISTER_START_BANDS = REGISTER_FREQUENCIES_HZ.map((registerHz) =>
 /** A rise is relative to the band's usual magnitude, so volume and speaker make no difference. */
 const MAGNITUDE_MEMORY_MS = 2000;
 /** The share of all bands' mean in that reference. It keeps noise in an empty band from counting. */
-const OVERALL_MAGNITUDE_SHARE = 0.15;
+const OVERALL_MAGNITUDE_SHARE = 0.4;
 /** -140 dBFS. Prevents a division by zero in digital silence. */
 const MIN_MAGNITUDE = 1e-7;
 /** Steady noise also has rises. Subtracting their mean leaves what stands out. */

@@ -16,8 +16,6 @@ const MEMORY_HOPS = countHops(10_000);
 const WEIGHTS_BY_AGE = Float64Array.from({ length: HISTORY_LENGTH }, (_, age) =>
   Math.exp(-age / MEMORY_HOPS),
 );
-/** Onsets are divided by their recent RMS, so that one knock on the table cannot outweigh a song. */
-const RMS_MEMORY_MS = 700;
 
 /** About one bin per hop at 120 BPM. */
 const BINS_PER_BEAT = 24;
@@ -25,10 +23,12 @@ const BINS_PER_CYCLE = 2 * BINS_PER_BEAT;
 /** Collects the onsets of one beat from neighboring bins: instruments are never exactly together. */
 const SMOOTHING_WEIGHTS = [0.5, 0.75, 1, 0.75, 0.5];
 const SMOOTHING_RADIUS = (SMOOTHING_WEIGHTS.length - 1) / 2;
+/** From the lowest register up. Kick drums mark the beat; hi-hats often fall between beats. */
+const REGISTER_WEIGHTS = [1.7, 1.4, 1, 1];
 /** The share of the weaker beat that is subtracted, which favors sounds that alternate. */
 const REPETITION_PENALTY = 0.4;
 /** The factor by which another phase must outscore the current one, or a tapped one, to take over. */
-const CONTINUITY_BONUS = 1.15;
+const CONTINUITY_BONUS = 1.1;
 const TAP_BONUS = 20;
 
 /** Returns the smoothed sum of the onset strengths at each bin of the cycle. Bin 0 is the present. */
@@ -49,17 +49,19 @@ function foldHistory(strengthsByAge, periodHops) {
 
 /** The square root makes an onset in several registers outscore a larger onset in one. */
 function scoreBin(cycles, bin) {
-  return cycles.reduce((score, cycle) => {
+  return cycles.reduce((score, cycle, register) => {
     const stronger = Math.max(cycle[bin], cycle[bin + BINS_PER_BEAT]);
     const weaker = Math.min(cycle[bin], cycle[bin + BINS_PER_BEAT]);
-    return score + Math.sqrt(Math.max(0, stronger - REPETITION_PENALTY * weaker));
+    const strength = Math.max(0, stronger - REPETITION_PENALTY * weaker);
+    return score + REGISTER_WEIGHTS[register] * Math.sqrt(strength);
   }, 0);
 }
 
 export function createPhaseEstimator() {
   const histories = Array.from({ length: REGISTER_COUNT }, () => new Float64Array(HISTORY_LENGTH));
-  const updateRms = createMovingRms(RMS_MEMORY_MS);
+  const updateRms = createMovingRms();
 
+  /** Dividing by the recent RMS keeps one knock on the table from outweighing a song. */
   function addOnsets(strengths) {
     const rms = updateRms(Math.hypot(...strengths) ** 2);
     histories.forEach((strengthsByAge, register) => {

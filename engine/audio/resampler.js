@@ -1,47 +1,59 @@
 /**
- * Lowers the microphone's sample rate to ANALYSIS_SAMPLE_RATE, so that the later stages give the same result,
- * at the same cost, on every phone.
+ * Lowers the microphone's sample rate to ANALYSIS_SAMPLE_RATE, so that the later stages give the
+ * same result, at the same cost, on every phone.
  *
- * Each output sample is the mean of the input that it spans. The variance of that input is the
- * treble that the mean removes: it tracks cymbals and snares without a larger FFT.
+ * Each output sample is the mean of a block of input. The block's variance is the treble that the
+ * mean removes: it tracks cymbals and snares without a larger FFT.
  */
 import { ANALYSIS_SAMPLE_RATE } from './analysisFormat';
 
 export function createResampler() {
-  let partialOutput = { mean: 0, meanSquare: 0, filledFraction: 0 };
+  /** The unfinished block. Its bounds are relative to the next buffer; endIndex can be fractional. */
+  let openBlock = { sum: 0, sumOfSquares: 0, startIndex: 0, endIndex: null };
 
-  /** Returns { samples, treblePowers }, both at ANALYSIS_SAMPLE_RATE. */
+  /**
+   * Returns samples and treblePowers at ANALYSIS_SAMPLE_RATE, and inputEnergy, the input's sum of
+   * squares, which saves the level meter a second pass over every sample.
+   */
   function resampleBuffer(input, sampleRate) {
     const inputLength = input.length;
-    const weight = ANALYSIS_SAMPLE_RATE / sampleRate;
-    const samples = new Float32Array(Math.ceil(inputLength * weight) + 1);
+    const blockLength = sampleRate / ANALYSIS_SAMPLE_RATE;
+    const samples = new Float32Array(Math.ceil(inputLength / blockLength) + 1);
     const treblePowers = new Float32Array(samples.length);
+    let { sum, sumOfSquares, startIndex } = openBlock;
+    let endIndex = openBlock.endIndex ?? blockLength;
     let outputLength = 0;
-    let { mean, meanSquare, filledFraction } = partialOutput;
+    let closedBlockEnergy = 0;
 
-    for (let index = 0; index < inputLength; index += 1) {
-      const sample = input[index];
-      const share = sample * weight;
-      mean += share;
-      meanSquare += share * sample;
-      filledFraction += weight;
-      if (filledFraction >= 1) {
-        // The excess of this input sample belongs to the next output sample.
-        filledFraction -= 1;
-        const excess = sample * filledFraction;
-        mean -= excess;
-        samples[outputLength] = mean;
-        treblePowers[outputLength] = meanSquare - excess * sample - mean * mean;
-        outputLength += 1;
-        mean = excess;
-        meanSquare = excess * sample;
-      }
+    for (let readCount = 1; readCount <= inputLength; readCount += 1) {
+      const sample = input[readCount - 1];
+      sum += sample;
+      sumOfSquares += sample * sample;
+      if (readCount < endIndex) continue;
+
+      const count = readCount - startIndex;
+      const mean = sum / count;
+      samples[outputLength] = mean;
+      treblePowers[outputLength] = sumOfSquares / count - mean * mean;
+      outputLength += 1;
+      closedBlockEnergy += sumOfSquares;
+      sum = 0;
+      sumOfSquares = 0;
+      startIndex = readCount;
+      endIndex += blockLength;
     }
 
-    partialOutput = { mean, meanSquare, filledFraction };
+    const inputEnergy = closedBlockEnergy + sumOfSquares - openBlock.sumOfSquares;
+    openBlock = {
+      sum,
+      sumOfSquares,
+      startIndex: startIndex - inputLength,
+      endIndex: endIndex - inputLength,
+    };
     return {
       samples: samples.subarray(0, outputLength),
       treblePowers: treblePowers.subarray(0, outputLength),
+      inputEnergy,
     };
   }
 

@@ -4,7 +4,7 @@
  * period alone would mistake a dotted rhythm for a tempo two thirds as fast.
  */
 import { HOP_DURATION_MS } from './analysisFormat';
-import { MAX_LAG_HOPS, createAutocorrelation } from './autocorrelation';
+import { createAutocorrelation } from './autocorrelation';
 import { continuesTempo } from './continuity';
 import { createMovingAverage, createMovingRms } from './movingAverage';
 import { REGISTER_COUNT } from './onsetStrength';
@@ -20,10 +20,10 @@ const PREFERRED_PERIOD_HOPS = convertBpmToHops(140);
 const PREFERENCE_WIDTH_OCTAVES = 0.7;
 /** The factor by which another tempo must outscore the current one, or a tapped one, to take over. */
 const CONTINUITY_BONUS = 1.1;
-const TAP_BONUS = 3;
+const TAP_BONUS = 2;
 /** Ratios between successive candidate periods. The fine search covers one coarse step each way. */
-const COARSE_STEP_RATIO = 1.01;
-const FINE_STEP_RATIO = 1.0015;
+const COARSE_STEP_RATIO = 1.007;
+const FINE_STEP_RATIO = 1.001;
 
 const SIXTEENTHS_PER_BEAT = 4;
 /** For a lag of 1 to 16 sixteenth notes: whole beats count most, then eighth notes. */
@@ -33,15 +33,14 @@ const LAG_WEIGHTS = [1, 3, 1, 7, 1, 3, 1, 7, 1, 3, 1, 7, 1, 3, 1, 7];
 const TEMPO_MEMORY_MS = 4000;
 /** Shows promptly that the beat has stopped. */
 const RECENT_MEMORY_MS = 1000;
-/** Each register is scaled to an RMS of 1, so that no register or loud passage dominates. */
-const RMS_MEMORY_MS = 1000;
 /** Subtracting the trend keeps the sharp attack of a drum and removes the slow one of a syllable. */
 const TREND_MEMORY_MS = 60;
 
 /** Returns how strongly the onsets repeat on the grid of periodHops, relative to chance. */
 function measureConfidence(autocorrelation, periodHops) {
   const sixteenthHops = periodHops / SIXTEENTHS_PER_BEAT;
-  const lagCount = Math.min(LAG_WEIGHTS.length, Math.floor(MAX_LAG_HOPS / sixteenthHops));
+  const maxLagHops = autocorrelation.getMaxLagHops();
+  const lagCount = Math.min(LAG_WEIGHTS.length, Math.floor(maxLagHops / sixteenthHops));
   let weightedSum = 0;
   let weightSum = 0;
   for (let index = 0; index < lagCount; index += 1) {
@@ -69,9 +68,10 @@ function findBestPeriod(minHops, maxHops, stepRatio, scorePeriod) {
 export function createTempoEstimator() {
   const autocorrelation = createAutocorrelation(TEMPO_MEMORY_MS);
   const recentAutocorrelation = createAutocorrelation(RECENT_MEMORY_MS);
-  const rmsMeters = Array.from({ length: REGISTER_COUNT }, () => createMovingRms(RMS_MEMORY_MS));
+  const rmsMeters = Array.from({ length: REGISTER_COUNT }, () => createMovingRms());
   const updateTrend = createMovingAverage(TREND_MEMORY_MS);
 
+  /** Each register is scaled to an RMS of 1, so that no register or loud passage dominates. */
   function addOnsets(strengths) {
     const totalStrength = strengths.reduce(
       (sum, strength, register) => sum + strength / rmsMeters[register](strength ** 2),

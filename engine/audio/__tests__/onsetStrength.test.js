@@ -1,0 +1,44 @@
+import { BAND_FREQUENCIES_HZ } from '../bandSpectrum';
+import { createOnsetMeter } from '../onsetStrength';
+
+function createFlatSpectrum(magnitude) {
+  return BAND_FREQUENCIES_HZ.map(() => magnitude);
+}
+
+function measureChange(steadyMagnitudes, nextMagnitudes) {
+  const { measureOnsets } = createOnsetMeter();
+  Array(100).fill(steadyMagnitudes).forEach(measureOnsets);
+  return measureOnsets(nextMagnitudes);
+}
+
+describe('measureOnsets', () => {
+  it.each([
+    ['digital silence', 0, 0],
+    ['a steady sound', 0.1, 0.1],
+    ['the end of a sound', 0.1, 0],
+  ])('measures no onset in %s', (_, before, after) => {
+    const strengths = measureChange(createFlatSpectrum(before), createFlatSpectrum(after));
+
+    expect(strengths).toEqual([0, 0, 0, 0]);
+  });
+
+  it.each([
+    ['a kick drum', (hz) => hz < 120, [1, 0, 0, 0]],
+    ['a hi-hat', (hz) => hz > 2700, [0, 0, 0, 1]],
+  ])('reports %s in its own register', (_, containsBand, expectedSigns) => {
+    const magnitudes = BAND_FREQUENCIES_HZ.map(containsBand).map(Number);
+
+    const strengths = measureChange(createFlatSpectrum(0.1), magnitudes);
+
+    expect(strengths.map(Math.sign)).toEqual(expectedSigns);
+  });
+
+  it.each([0.1, 0.0001])('measures a doubling from a magnitude of %d as about 1', (magnitude) => {
+    const [strength] = measureChange(
+      createFlatSpectrum(magnitude),
+      createFlatSpectrum(2 * magnitude),
+    );
+
+    expect(strength).toBeCloseTo(1, 1);
+  });
+});
