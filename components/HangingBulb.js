@@ -2,7 +2,8 @@
  * One bulb of a BulbStage, drawn from two shared values: `color`, and `glow` from 0 (off) to 1.
  *
  * The glows are box shadows, because Reanimated can update those on the UI thread. An SVG gradient
- * stop is not a native view, so recoloring one would take a React render.
+ * stop is not a native view, so recoloring one would take a React render. The shadows are strings
+ * and not arrays, so that Reanimated's shallow comparison skips a frame in which nothing changed.
  */
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -20,39 +21,36 @@ function computeDiameter(bulbCount) {
   return 48 - bulbCount * 3;
 }
 
+/** Returns the lengths of a box shadow: x offset, y offset, blur radius and spread distance. */
+function formatOuterShadow(diameter, stageHeight) {
+  const radius = diameter * 0.7 + stageHeight * 0.18;
+  return `0px ${stageHeight * 0.14}px ${radius * 1.5}px ${radius - diameter / 2}px`;
+}
+
 export default function HangingBulb({ index, bulbCount, stageHeight, color, glow }) {
   const gradientId = useId();
   const diameter = computeDiameter(bulbCount);
-  const wallGlowRadius = diameter * 0.7 + stageHeight * 0.18;
   const top = stageHeight * CENTER_HEIGHTS[index] - diameter / 2;
   const left = `${((index + 0.85) / (bulbCount + 0.7)) * 100}%`;
   const column = { left, width: diameter, marginLeft: -diameter / 2 };
   const circle = { width: diameter, height: diameter, borderRadius: diameter / 2 };
+  const outerShadow = formatOuterShadow(diameter, stageHeight);
+  const innerShadow = `0px 0px ${diameter * 0.8}px 2px`;
 
-  const wallGlowStyle = useAnimatedStyle(() => ({
+  const outerGlowStyle = useAnimatedStyle(() => ({
     opacity: interpolate(glow.get(), [0, 1], [0.16, 0.62]),
-    boxShadow: [
-      {
-        offsetX: 0,
-        offsetY: stageHeight * 0.14,
-        blurRadius: wallGlowRadius * 1.5,
-        spreadDistance: wallGlowRadius - diameter / 2,
-        color: color.get(),
-      },
-    ],
+    boxShadow: `${outerShadow} ${color.get()}`,
   }));
   const litGlassStyle = useAnimatedStyle(() => ({
     opacity: interpolate(glow.get(), [0, 0.3, 1], [0, 0.85, 1]),
     backgroundColor: color.get(),
-    boxShadow: [
-      { offsetX: 0, offsetY: 0, blurRadius: diameter * 0.8, spreadDistance: 2, color: color.get() },
-    ],
+    boxShadow: `${innerShadow} ${color.get()}`,
   }));
 
   return (
     <>
-      <Animated.View style={[styles.wallGlow, column, circle, { top }, wallGlowStyle]} />
-      <View style={[styles.fixture, column, { height: top + diameter }]}>
+      <Animated.View style={[styles.outerGlow, column, circle, { top }, outerGlowStyle]} />
+      <View style={[styles.bulb, column, { height: top + diameter }]}>
         <View style={styles.cord} />
         <View style={[styles.socket, { width: diameter * 0.36, height: diameter * 0.26 }]} />
         <View style={[styles.glass, circle]}>
@@ -74,9 +72,9 @@ export default function HangingBulb({ index, bulbCount, stageHeight, color, glow
 }
 
 const styles = StyleSheet.create({
-  wallGlow: { position: 'absolute' },
-  // Above the wall glow of every neighbor.
-  fixture: { position: 'absolute', top: 0, zIndex: 1, alignItems: 'center' },
+  outerGlow: { position: 'absolute' },
+  // Above the outer glow of every neighbor.
+  bulb: { position: 'absolute', top: 0, zIndex: 1, alignItems: 'center' },
   cord: { flex: 1, width: CORD_WIDTH, backgroundColor: colors.bulbCord },
   socket: {
     marginBottom: -1,

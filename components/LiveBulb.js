@@ -4,6 +4,7 @@
  */
 import { useEffect } from 'react';
 import {
+  Easing,
   ReduceMotion,
   useReducedMotion,
   useSharedValue,
@@ -18,6 +19,8 @@ import HangingBulb from './HangingBulb';
 
 const FADE_MS = 300;
 const REDUCED_MOTION_FADE_MS = 1500;
+/** Both platforms rebuild a box shadow at each change, so a fade has 30 steps a second, not 120. */
+const FADE_STEP_MS = 1000 / 30;
 /** One beat at the slowest tempo, which is longer than any dark phase of a burst. */
 const OFF_DELAY_MS = 1500;
 /** The glow at the lowest brightness. The floor limits the luminance change from beat to beat. */
@@ -34,20 +37,24 @@ export default function LiveBulb({ lightId, isLive, idleColor, ...layout }) {
   const glow = useSharedValue(0);
 
   useEffect(() => {
-    // Under reduced motion Reanimated would skip the fade, which turns each change into a flash.
-    const fadeTo = (value) =>
-      withTiming(value, { duration: fadeMs, reduceMotion: ReduceMotion.Never });
+    const timing = {
+      duration: fadeMs,
+      easing: Easing.steps(Math.round(fadeMs / FADE_STEP_MS)),
+      // Under reduced motion Reanimated would skip the fade, which turns each change into a flash.
+      reduceMotion: ReduceMotion.Never,
+    };
+    const createFade = (value) => withTiming(value, timing);
 
     function showLight(light) {
       if (light?.id !== lightId) return;
-      color.set(fadeTo(getLightHex(light)));
-      if (light.on) glow.set(fadeTo(computeGlow(light.brightness)));
-      else glow.set(withDelay(OFF_DELAY_MS, fadeTo(0), ReduceMotion.Never));
+      color.set(createFade(getLightHex(light)));
+      if (light.on) glow.set(createFade(computeGlow(light.brightness)));
+      else glow.set(withDelay(OFF_DELAY_MS, createFade(0), ReduceMotion.Never));
     }
 
     if (!isLive) {
-      color.set(fadeTo(idleColor));
-      glow.set(fadeTo(0));
+      color.set(createFade(idleColor));
+      glow.set(createFade(0));
       return undefined;
     }
 

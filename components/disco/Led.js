@@ -10,7 +10,10 @@ export default function Led({ intensity, color = 'accent', size = 10 }) {
 
   return (
     <View style={[styles.unlit, circle]}>
-      <Animated.View testID="led" style={[circle, glow, litStyle]} />
+      {/* iOS rebuilds the box shadow of a view whose own opacity changes. */}
+      <Animated.View testID="led" style={litStyle}>
+        <View style={[circle, glow]} />
+      </Animated.View>
     </View>
   );
 }
