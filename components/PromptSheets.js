@@ -39,7 +39,6 @@ export default function PromptSheets() {
   const type = useSelector((state) => state.ui.prompt?.type);
   if (!type) return null;
 
-  // Both prompts share one sheet: one can follow the other, and iOS presents one modal at a time.
   const { icon, tone, points, onConfirm } = PROMPTS[type];
   return (
     <ConfirmSheet

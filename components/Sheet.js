@@ -1,4 +1,5 @@
 /** A bottom sheet. The scrim, a downward swipe and the Android back button all call `onClose`. */
+import { useId, useSyncExternalStore } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { colors } from '../constants/tokens';
@@ -6,8 +7,11 @@ import { translate } from '../i18n';
 import AppText from './AppText';
 import IconTile from './IconTile';
 import SheetPanel from './SheetPanel';
+import { canPresentSheet, subscribeToSheets } from './sheetRegistry';
 
 export default function Sheet({ isVisible, icon, tone, title, onClose, children }) {
+  const sheetId = useId();
+  const canPresent = useSyncExternalStore(subscribeToSheets, () => canPresentSheet(sheetId));
   const header = (
     <>
       {icon && <IconTile name={icon} tone={tone} size={56} />}
@@ -19,7 +23,7 @@ export default function Sheet({ isVisible, icon, tone, title, onClose, children 
 
   return (
     <Modal
-      visible={isVisible}
+      visible={isVisible && canPresent}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -35,7 +39,7 @@ export default function Sheet({ isVisible, icon, tone, title, onClose, children 
           style={[StyleSheet.absoluteFill, styles.scrim]}
         />
         <KeyboardAvoidingView behavior="padding" style={styles.panelArea}>
-          <SheetPanel header={header} onClose={onClose}>
+          <SheetPanel sheetId={sheetId} header={header} onClose={onClose}>
             {children}
           </SheetPanel>
         </KeyboardAvoidingView>

@@ -1,5 +1,5 @@
 /** The panel of a Sheet: slides up when it mounts, and closes when its header is dragged down. */
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -10,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing } from '../constants/tokens';
+import { registerSheet } from './sheetRegistry';
 
 const ENTRY_OFFSET = 240;
 const CLOSE_DRAG_DISTANCE = 96;
@@ -17,10 +18,13 @@ const CLOSE_DRAG_DISTANCE = 96;
 const CLOSE_DRAG_VELOCITY = 900;
 const SLIDE_TIMING = { duration: 260, easing: Easing.out(Easing.cubic) };
 
-export default function SheetPanel({ header, onClose, children }) {
+export default function SheetPanel({ sheetId, header, onClose, children }) {
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(ENTRY_OFFSET);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+
+  // On iOS the panel stays mounted until the modal has been dismissed.
+  useLayoutEffect(() => registerSheet(sheetId), [sheetId]);
 
   useEffect(() => {
     offset.set(withTiming(0, SLIDE_TIMING));

@@ -52,6 +52,36 @@ describe('Sheet', () => {
   });
 });
 
+describe('a second Sheet', () => {
+  function TwoSheets({ isFirstVisible, isSecondVisible }) {
+    return (
+      <>
+        <Sheet isVisible={isFirstVisible} title="First" />
+        <Sheet isVisible={isSecondVisible} title="Second" />
+      </>
+    );
+  }
+
+  function openBothSheets() {
+    render(<TwoSheets isFirstVisible isSecondVisible={false} />);
+    screen.rerender(<TwoSheets isFirstVisible isSecondVisible />);
+  }
+
+  it('is not presented while the first is open', () => {
+    openBothSheets();
+
+    expect(screen.queryByText('Second')).not.toBeOnTheScreen();
+  });
+
+  it('is presented once the first has closed', () => {
+    openBothSheets();
+
+    screen.rerender(<TwoSheets isFirstVisible={false} isSecondVisible />);
+
+    expect(screen.getByText('Second')).toBeOnTheScreen();
+  });
+});
+
 describe('PickerSheet', () => {
   const options = [
     { value: null, label: 'Off' },

@@ -1,4 +1,5 @@
 /** The ThemeSheet's question before a delete. It names the fallback if a mode uses the theme. */
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { FALLBACK_THEME } from '../../constants/builtInThemes';
@@ -11,7 +12,8 @@ import Button from '../Button';
 
 export default function DeleteConfirmation({ themeId, onClose }) {
   const dispatch = useDispatch();
-  const isInUse = useSelector((state) => selectIsThemeInUse(state, themeId));
+  // Only the initial value: the delete would change the message while the sheet fades out.
+  const [isInUse] = useState(useSelector((state) => selectIsThemeInUse(state, themeId)));
 
   function handleConfirm() {
     onClose();

@@ -1,4 +1,4 @@
-/** A theme's actions, then its delete confirmation: one sheet, as iOS presents one modal at a time. */
+/** A theme's actions, which its delete confirmation replaces in the same sheet. */
 import { translate } from '../../i18n';
 import Sheet from '../Sheet';
 import DeleteConfirmation from './DeleteConfirmation';
