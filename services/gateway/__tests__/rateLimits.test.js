@@ -113,10 +113,12 @@ it('delivers every on and off of a 5 Hz strobe when timers fire on frames', asyn
   const { client, gateway } = await startClient({ lightCount: 1 });
   alignTimersToFrames();
 
-  await repeatAction({ count: 200, periodMs: 100 }, (index) => {
+  for (let index = 0; index < 200; index += 1) {
     const on = index % 2 === 0;
-    client.setLight(FIRST_ID, { on, fadeMs: 0 }, { expires: on, nextCommandInMs: 100 });
-  });
+    const options = { expires: on, nextCommandInMs: 100 };
+    setTimeout(() => client.setLight(FIRST_ID, { on, fadeMs: 0 }, options), index * 100);
+  }
+  await advanceTime(20_000);
 
   expect(gateway.commands).toHaveLength(200);
 });
