@@ -36,7 +36,7 @@ describe('the sleep timer', () => {
 
   it('reaches all of 50 bulbs before it finishes', async () => {
     const mood = await startTestMood({ lightCount: 50, sleepInMs: 65_000, cycleSec: 60 });
-    mood.onFinish.mockImplementation(mood.client.cancelPendingCommands);
+    mood.onFinish.mockImplementation(() => mood.client.cancelPendingCommands(mood.lightIds));
 
     await advanceTime(2 * MINUTE_MS);
 
