@@ -94,7 +94,7 @@ export function createFakeGatewayDriver({ gateway, sessions, onRequest }) {
     return exchangeMessage(options, () => {
       if (code !== gateway.code) throw new GatewayError('rejected', 'Wrong security code');
       if (faults.isRefusing) throw new GatewayError('refused', 'The gateway refused to pair');
-      return { id: gateway.id, ...gateway.issueCredentials() };
+      return gateway.issueCredentials();
     });
   }
 

@@ -55,7 +55,7 @@ export function createGatewayClient(driver) {
     return queue.enqueueRead(read, options);
   }
 
-  /** Resolves with `{ status }`, and for the status 'paired' also with `{ id, identity, psk }`. */
+  /** Resolves with `{ status }`, and for the status 'paired' also with `{ identity, psk }`. */
   async function pair(host, code, port = GATEWAY_PORT) {
     try {
       return { status: 'paired', ...(await driver.pair({ host, port, code })) };

@@ -45,14 +45,14 @@ function isSameGateway(first, second) {
 }
 
 /**
- * `target` is `{ id?, host, port }`. Resolves to 'paired', 'rejected', 'timeout', 'refused' or
- * 'storageFailed'.
+ * `target` is `{ host, port }`, with an `id` if it comes from discovery. Resolves to 'paired',
+ * 'rejected', 'timeout', 'refused' or 'storageFailed'.
  */
 export const pairGateway =
   (target, code) =>
   async (dispatch, getState, { gateway, secureStorage }) => {
-    const { host, port } = target;
-    const { status, id, identity, psk } = await gateway.pair(host, code, port);
+    const { id = null, host, port } = target;
+    const { status, identity, psk } = await gateway.pair(host, code, port);
     if (status !== 'paired') return status;
 
     try {
@@ -61,7 +61,7 @@ export const pairGateway =
       return 'storageFailed';
     }
 
-    const record = { id: target.id ?? id, host, port, identity };
+    const record = { id, host, port, identity };
     const previousRecord = getState().gateway;
     // Another gateway uses the same light ids for other bulbs, so the selection must not carry over.
     if (previousRecord && !isSameGateway(previousRecord, record)) dispatch(clearGateway());

@@ -18,12 +18,7 @@ export function createTradfriDriver({ createSocket, getRandomBytes, browseServic
 
   return {
     discover: (options) => discoverGateways(browseServices, options),
-
-    /** `id` is null because no resource is known to hold the name that discovery reports. */
-    async pair({ host, port, code }) {
-      const { identity, psk } = await pairWithGateway(transport, { host, port, code });
-      return { id: null, identity, psk };
-    },
+    pair: (target) => pairWithGateway(transport, target),
 
     /** Rejects with 'rejected' only after an alert about the credentials, never after silence. */
     async connect(target, { timeoutMs, signal }) {
