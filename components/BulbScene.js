@@ -1,8 +1,8 @@
 /** The hanging bulbs as an illustration: one lit bulb for each HSV color. */
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { convertHsvToHex } from '../utils/color';
-import BulbStage from './BulbStage';
 import HangingBulb, { MAX_BULB_COUNT } from './HangingBulb';
+import PreviewFrame from './PreviewFrame';
 
 function LitBulb({ hexColor, ...layout }) {
   const color = useDerivedValue(() => hexColor);
@@ -13,16 +13,16 @@ function LitBulb({ hexColor, ...layout }) {
 export default function BulbScene({ colors, height }) {
   const hexColors = colors.slice(0, MAX_BULB_COUNT).map(convertHsvToHex);
   return (
-    <BulbStage aria-hidden height={height}>
+    <PreviewFrame aria-hidden height={height}>
       {hexColors.map((hexColor, index) => (
         <LitBulb
           key={index}
           hexColor={hexColor}
           index={index}
           bulbCount={hexColors.length}
-          stageHeight={height}
+          frameHeight={height}
         />
       ))}
-    </BulbStage>
+    </PreviewFrame>
   );
 }

@@ -1,5 +1,5 @@
 /**
- * One bulb of a BulbStage, drawn from two shared values: `color`, and `glow` from 0 (off) to 1.
+ * One bulb of a PreviewFrame, drawn from two shared values: `color`, and `glow` from 0 (off) to 1.
  *
  * The glows are box shadows, because Reanimated can update those on the UI thread. An SVG gradient
  * stop is not a native view, so recoloring one would take a React render. The shadows are strings
@@ -11,7 +11,7 @@ import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 import { colors } from '../constants/tokens';
 
-/** The center of each bulb, as a fraction of the stage's height. */
+/** The center of each bulb, as a fraction of the frame's height. */
 const CENTER_HEIGHTS = [0.4, 0.27, 0.46, 0.3, 0.42, 0.28, 0.47, 0.38];
 const CORD_WIDTH = 1.5;
 
@@ -22,19 +22,19 @@ function computeDiameter(bulbCount) {
 }
 
 /** Returns the lengths of a box shadow: x offset, y offset, blur radius and spread distance. */
-function formatOuterShadow(diameter, stageHeight) {
-  const radius = diameter * 0.7 + stageHeight * 0.18;
-  return `0px ${stageHeight * 0.14}px ${radius * 1.5}px ${radius - diameter / 2}px`;
+function formatOuterShadow(diameter, frameHeight) {
+  const radius = diameter * 0.7 + frameHeight * 0.18;
+  return `0px ${frameHeight * 0.14}px ${radius * 1.5}px ${radius - diameter / 2}px`;
 }
 
-export default function HangingBulb({ index, bulbCount, stageHeight, color, glow }) {
+export default function HangingBulb({ index, bulbCount, frameHeight, color, glow }) {
   const gradientId = useId();
   const diameter = computeDiameter(bulbCount);
-  const top = stageHeight * CENTER_HEIGHTS[index] - diameter / 2;
+  const top = frameHeight * CENTER_HEIGHTS[index] - diameter / 2;
   const left = `${((index + 0.85) / (bulbCount + 0.7)) * 100}%`;
   const column = { left, width: diameter, marginLeft: -diameter / 2 };
   const circle = { width: diameter, height: diameter, borderRadius: diameter / 2 };
-  const outerShadow = formatOuterShadow(diameter, stageHeight);
+  const outerShadow = formatOuterShadow(diameter, frameHeight);
   const innerShadow = `0px 0px ${diameter * 0.8}px 2px`;
 
   const outerGlowStyle = useAnimatedStyle(() => ({

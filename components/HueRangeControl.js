@@ -1,14 +1,18 @@
-/** Selects the start and end of a hue range, and previews the colors between them. */
+/** Selects the start and end of the hue range of `mode`, and previews the colors between them. */
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/tokens';
 import { sampleHueRange } from '../engine/palette';
+import useModeSetting from '../hooks/useModeSetting';
 import { translate } from '../i18n';
 import { formatHueRange } from '../utils/hueNames';
 import GradientBar from './GradientBar';
 import HueSlider from './HueSlider';
 import ValueLabel from './ValueLabel';
 
-export default function HueRangeControl({ hueStart, hueEnd, onChange }) {
+export default function HueRangeControl({ mode }) {
+  const [hueStart, setHueStart] = useModeSetting(mode, 'hueStart');
+  const [hueEnd, setHueEnd] = useModeSetting(mode, 'hueEnd');
+
   return (
     <View style={styles.control}>
       <ValueLabel
@@ -20,13 +24,13 @@ export default function HueRangeControl({ hueStart, hueEnd, onChange }) {
         caption={translate('hueRange.from')}
         label={translate('hueRange.fromLabel')}
         hue={hueStart}
-        onChange={(hue) => onChange({ hueStart: hue, hueEnd })}
+        onChange={setHueStart}
       />
       <HueSlider
         caption={translate('hueRange.to')}
         label={translate('hueRange.toLabel')}
         hue={hueEnd}
-        onChange={(hue) => onChange({ hueStart, hueEnd: hue })}
+        onChange={setHueEnd}
       />
     </View>
   );

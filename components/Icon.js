@@ -2,14 +2,8 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { colors } from '../constants/tokens';
 
-export default function Icon({ name, size = 20, color = 'textPrimary', style }) {
+export default function Icon({ name, size = 20, color = 'textPrimary' }) {
   return (
-    <MaterialCommunityIcons
-      aria-hidden
-      name={name}
-      size={size}
-      color={colors[color] ?? color}
-      style={style}
-    />
+    <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color] ?? color} />
   );
 }

@@ -12,10 +12,10 @@ import { selectActiveLightIds, selectIsPaused } from '../store/selectors';
 import { convertHsvToHex } from '../utils/color';
 import AppText from './AppText';
 import Badge from './Badge';
-import BulbStage from './BulbStage';
 import { MAX_BULB_COUNT } from './HangingBulb';
 import IconTile from './IconTile';
 import LiveBulb from './LiveBulb';
+import PreviewFrame from './PreviewFrame';
 
 const DEFAULT_HEIGHT = 190;
 
@@ -28,14 +28,14 @@ export default function LightPreview({ mode, height = DEFAULT_HEIGHT, children }
 
   if (lightIds.length === 0) {
     return (
-      <BulbStage height={height}>
+      <PreviewFrame height={height}>
         <View style={styles.empty}>
           <IconTile name="lightbulb-off-outline" tone="neutral" />
           <AppText variant="bodyStrong" color="textSecondary" style={styles.emptyMessage}>
             {translate(hasSelection ? 'preview.noReachableLights' : 'preview.noLights')}
           </AppText>
         </View>
-      </BulbStage>
+      </PreviewFrame>
     );
   }
 
@@ -44,7 +44,7 @@ export default function LightPreview({ mode, height = DEFAULT_HEIGHT, children }
 
   return (
     <View>
-      <BulbStage
+      <PreviewFrame
         accessible
         role="img"
         aria-label={translate('preview.label', { count: lightIds.length })}
@@ -60,10 +60,10 @@ export default function LightPreview({ mode, height = DEFAULT_HEIGHT, children }
             )}
             index={index}
             bulbCount={shownIds.length}
-            stageHeight={height}
+            frameHeight={height}
           />
         ))}
-      </BulbStage>
+      </PreviewFrame>
       {hiddenCount > 0 && (
         <Badge
           label={translate('preview.moreLights', { count: hiddenCount })}

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../constants/tokens';
 import Card from './Card';
 
-export default function ListCard({ children, style, ...viewProps }) {
+export default function ListCard({ children }) {
   return (
-    <Card style={[styles.card, style]} {...viewProps}>
+    <Card style={styles.card}>
       {Children.toArray(children).map((row, index) => (
         <View key={row.key} style={[styles.row, index > 0 && styles.divider]}>
           {row}

@@ -1,43 +1,24 @@
-/** A row that shows the selected option and opens a PickerSheet. `children` appear in the sheet. */
-import { useState } from 'react';
+/** A PickerButton as a row of a card. */
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../constants/tokens';
 import AppText from './AppText';
 import Icon from './Icon';
-import PickerSheet from './PickerSheet';
-import Touchable from './Touchable';
+import PickerButton from './PickerButton';
 
-export default function PickerRow({ label, options, value, onChange, children }) {
-  const [isOpen, setIsOpen] = useState(false);
-  const valueText = options.find((option) => option.value === value)?.label;
-
-  return (
+export default function PickerRow({ label, ...pickerProps }) {
+  const renderContent = (valueText) => (
     <>
-      <Touchable
-        aria-label={label}
-        aria-valuetext={valueText}
-        onPress={() => setIsOpen(true)}
-        style={styles.row}
-      >
-        <AppText variant="bodyStrong">{label}</AppText>
-        <View style={styles.value}>
-          <AppText variant="bodyStrong" color="accent">
-            {valueText}
-          </AppText>
-          <Icon name="chevron-down" size={18} color="accent" />
-        </View>
-      </Touchable>
-      <PickerSheet
-        isVisible={isOpen}
-        title={label}
-        options={options}
-        value={value}
-        onChange={onChange}
-        onClose={() => setIsOpen(false)}
-      >
-        {children}
-      </PickerSheet>
+      <AppText variant="bodyStrong">{label}</AppText>
+      <View style={styles.value}>
+        <AppText variant="bodyStrong" color="accent">
+          {valueText}
+        </AppText>
+        <Icon name="chevron-down" size={18} color="accent" />
+      </View>
     </>
+  );
+  return (
+    <PickerButton label={label} renderContent={renderContent} style={styles.row} {...pickerProps} />
   );
 }
 

@@ -6,17 +6,18 @@ import { Picker } from '@react-native-picker/picker';
 import { Platform, StyleSheet, View } from 'react-native';
 import { colors, fontFamilies, radii, sizes, spacing } from '../constants/tokens';
 import { translate } from '../i18n';
+import AppText from './AppText';
 import Button from './Button';
 import Sheet from './Sheet';
 
 export default function PickerSheet({
   isVisible,
   title,
+  description,
   options,
   value,
   onChange,
   onClose,
-  children,
 }) {
   function handleValueChange(itemValue) {
     onChange(options.find((option) => String(option.value) === itemValue).value);
@@ -24,7 +25,7 @@ export default function PickerSheet({
 
   return (
     <Sheet isVisible={isVisible} title={title} onClose={onClose}>
-      {children}
+      <AppText color="textSecondary">{description}</AppText>
       <View style={styles.frame}>
         <Picker
           accessibilityLabel={title}

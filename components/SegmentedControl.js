@@ -1,32 +1,24 @@
 /** A choice among a few `{ value, label }` options. No segment is highlighted if none has `value`. */
 import { StyleSheet, View } from 'react-native';
 import { colors, maxFontScales, radii, sizes, spacing } from '../constants/tokens';
-import useServices from '../hooks/useServices';
 import AppText from './AppText';
-import Touchable from './Touchable';
+import RadioButton from './RadioButton';
 
 const INSET = 3;
 
 export default function SegmentedControl({ label, options, value, onChange }) {
-  const { haptics } = useServices();
   const hasSelection = options.some((option) => option.value === value);
   const unselectedColor = hasSelection ? 'textSecondary' : 'textPrimary';
-
-  function selectOption(option) {
-    haptics.playSelection();
-    onChange(option.value);
-  }
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.control}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <RadioButton
             key={option.label}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => selectOption(option)}
+            isSelected={isSelected}
+            onSelect={() => onChange(option.value)}
             style={[
               styles.segment,
               isSelected && styles.selectedSegment,
@@ -41,7 +33,7 @@ export default function SegmentedControl({ label, options, value, onChange }) {
             >
               {option.label}
             </AppText>
-          </Touchable>
+          </RadioButton>
         );
       })}
     </View>

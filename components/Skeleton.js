@@ -12,7 +12,7 @@ const PULSE_DURATION_MS = 900;
 const MIN_OPACITY = 0.45;
 const REPEAT_FOREVER = -1;
 
-export default function Skeleton({ width, height = 14, radius = radii.small, style }) {
+export default function Skeleton({ width, height = 14 }) {
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
@@ -21,6 +21,6 @@ export default function Skeleton({ width, height = 14, radius = radii.small, sty
     opacity.set(withRepeat(fade, REPEAT_FOREVER, true));
   }, [opacity]);
 
-  const shape = { width, height, borderRadius: radius, backgroundColor: colors.border };
-  return <Animated.View style={[shape, style, pulseStyle]} />;
+  const shape = { width, height, borderRadius: radii.small, backgroundColor: colors.border };
+  return <Animated.View style={[shape, pulseStyle]} />;
 }

@@ -8,15 +8,7 @@ import FieldError from './FieldError';
 const MONOSPACE_FAMILY = Platform.select({ ios: 'Menlo', default: 'monospace' });
 const MULTILINE_HEIGHT = 180;
 
-export default function TextField({
-  label,
-  error,
-  hint,
-  counter,
-  isMonospace,
-  style,
-  ...inputProps
-}) {
+export default function TextField({ label, error, hint, counter, isMonospace, ...inputProps }) {
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -44,7 +36,6 @@ export default function TextField({
           inputProps.multiline && styles.multiline,
           isFocused && styles.focused,
           error && styles.invalid,
-          style,
         ]}
         {...inputProps}
       />

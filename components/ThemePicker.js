@@ -3,19 +3,17 @@ import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { colors, maxFontScales, radii, spacing } from '../constants/tokens';
-import useServices from '../hooks/useServices';
 import { translate } from '../i18n';
 import { selectAllThemes } from '../store/selectors';
 import { clampToRange } from '../utils/math';
 import AppText from './AppText';
 import GradientBar from './GradientBar';
-import Touchable from './Touchable';
+import RadioButton from './RadioButton';
 
 const TILE_WIDTH = 96;
 const TILE_GAP = spacing.sm;
 
 export default function ThemePicker({ themeId, onChange }) {
-  const { haptics } = useServices();
   const themes = useSelector(selectAllThemes);
   const { fontScale } = useWindowDimensions();
   const tileWidth = TILE_WIDTH * clampToRange(fontScale, { min: 1, max: maxFontScales.compact });
@@ -26,11 +24,6 @@ export default function ThemePicker({ themeId, onChange }) {
   useEffect(() => {
     scrollRef.current.scrollTo({ x: Math.max(0, selectedIndex - 1) * (tileWidth + TILE_GAP) });
   }, [selectedIndex, tileWidth]);
-
-  function selectTheme(theme) {
-    haptics.playSelection();
-    onChange(theme.id);
-  }
 
   return (
     <ScrollView
@@ -43,11 +36,10 @@ export default function ThemePicker({ themeId, onChange }) {
       contentContainerStyle={styles.tiles}
     >
       {themes.map((theme, index) => (
-        <Touchable
+        <RadioButton
           key={theme.id}
-          role="radio"
-          aria-checked={index === selectedIndex}
-          onPress={() => selectTheme(theme)}
+          isSelected={index === selectedIndex}
+          onSelect={() => onChange(theme.id)}
           style={[
             styles.tile,
             { width: tileWidth },
@@ -63,7 +55,7 @@ export default function ThemePicker({ themeId, onChange }) {
           >
             {theme.name}
           </AppText>
-        </Touchable>
+        </RadioButton>
       ))}
     </ScrollView>
   );

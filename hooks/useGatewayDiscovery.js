@@ -9,8 +9,11 @@ export default function useGatewayDiscovery() {
 
   useEffect(() => {
     const controller = new AbortController();
-    const addGateway = (found) =>
-      setGateways((listed) => [...listed.filter(({ id }) => id !== found.id), found]);
+    const addGateway = (foundGateway) =>
+      setGateways((previousGateways) => [
+        ...previousGateways.filter(({ id }) => id !== foundGateway.id),
+        foundGateway,
+      ]);
 
     async function searchGateways() {
       // On iOS this waits for the Local Network prompt; a scan would end while it is still open.

@@ -34,7 +34,7 @@ export default function LightsScreen() {
 
   return (
     <TabScreen
-      title={translate('lights.title')}
+      title={translate('tab.Lights')}
       subtitle={formatSubtitle(isRefreshing ? 'loading' : status, lights)}
       refreshControl={
         <RefreshControl

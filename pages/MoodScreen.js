@@ -1,5 +1,5 @@
 /** The Mood tab: the colors to cycle through, how often they change, and when the lights go off. */
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import Card from '../components/Card';
 import ColorSourceControl from '../components/ColorSourceControl';
 import Footnote from '../components/Footnote';
@@ -11,22 +11,22 @@ import MoodOptions from '../components/mood/MoodOptions';
 import TimerTiles from '../components/mood/TimerTiles';
 import TabScreen from '../components/TabScreen';
 import ThemePicker from '../components/ThemePicker';
+import useModeSetting from '../hooks/useModeSetting';
 import useModeSubtitle from '../hooks/useModeSubtitle';
 import useServices from '../hooks/useServices';
 import { translate } from '../i18n';
 import { selectModeTheme } from '../store/selectors';
-import { updateMoodSettings } from '../store/slices/settingsSlices';
 
 /** Leaves room for the brightness slider above the pinned button. */
 const PREVIEW_HEIGHT = 172;
 
 export default function MoodScreen() {
-  const dispatch = useDispatch();
   const { backgroundTask } = useServices();
-  const settings = useSelector((state) => state.moodSettings);
+  const [source, setSource] = useModeSetting('mood', 'source');
+  const [, setThemeId] = useModeSetting('mood', 'themeId');
+  const [sleepMin] = useModeSetting('mood', 'sleepMin');
   const theme = useSelector((state) => selectModeTheme(state, 'mood'));
   const subtitle = useModeSubtitle('mood', translate('colorSource.range'));
-  const updateSettings = (changes) => dispatch(updateMoodSettings(changes));
 
   return (
     <TabScreen
@@ -38,30 +38,21 @@ export default function MoodScreen() {
       <LightPreview mode="mood" height={PREVIEW_HEIGHT}>
         <MoodBadges />
       </LightPreview>
-      <ColorSourceControl
-        value={settings.source}
-        onChange={(source) => updateSettings({ source })}
-      />
+      <ColorSourceControl value={source} onChange={setSource} />
       {theme ? (
-        <ThemePicker themeId={theme.id} onChange={(themeId) => updateSettings({ themeId })} />
+        <ThemePicker themeId={theme.id} onChange={setThemeId} />
       ) : (
         <Card>
-          <HueRangeControl
-            hueStart={settings.hueStart}
-            hueEnd={settings.hueEnd}
-            onChange={updateSettings}
-          />
+          <HueRangeControl mode="mood" />
         </Card>
       )}
-      <TimerTiles settings={settings} onChange={updateSettings} />
+      <TimerTiles />
       {!backgroundTask.canRunIndefinitely && (
         <Footnote
-          text={translate(
-            settings.sleepMin === null ? 'mood.pausesWhenLeft' : 'mood.fadesWhenLeft',
-          )}
+          text={translate(sleepMin === null ? 'mood.pausesInBackground' : 'mood.fadesInBackground')}
         />
       )}
-      <MoodOptions settings={settings} onChange={updateSettings} />
+      <MoodOptions />
     </TabScreen>
   );
 }

@@ -5,27 +5,28 @@ import Card from '../components/Card';
 import ColorWheel from '../components/ColorWheel';
 import Footnote from '../components/Footnote';
 import ModeButton from '../components/ModeButton';
+import HoldCard from '../components/strobe/HoldCard';
 import RateCard from '../components/strobe/RateCard';
-import StrobeStage from '../components/strobe/StrobeStage';
 import StrobeTypePicker from '../components/strobe/StrobeTypePicker';
 import { listTypeColors } from '../components/strobe/typeColors';
 import TabScreen from '../components/TabScreen';
 import ThemePicker from '../components/ThemePicker';
+import useModeSetting from '../hooks/useModeSetting';
 import useModeSubtitle from '../hooks/useModeSubtitle';
 import { translate } from '../i18n';
 import { selectActiveLightIds, selectThemeById } from '../store/selectors';
-import { updateStrobeSettings } from '../store/slices/settingsSlices';
 import { showWarningIfNeeded } from '../store/thunks/sessionThunks';
 
 export default function StrobeScreen() {
   const dispatch = useDispatch();
-  const { type, customColor, themeId, rateHz } = useSelector((state) => state.strobeSettings);
+  const [type, setType] = useModeSetting('strobe', 'type');
+  const [customColor, setCustomColor] = useModeSetting('strobe', 'customColor');
+  const [themeId, setThemeId] = useModeSetting('strobe', 'themeId');
   const theme = useSelector((state) => selectThemeById(state, themeId));
   const isRunning = useSelector((state) => state.session.mode === 'strobe');
   const hasLights = useSelector((state) => selectActiveLightIds(state).length > 0);
   const subtitle = useModeSubtitle('strobe', translate(`strobe.type.${type}`));
   const typeColors = listTypeColors(customColor, theme.colors);
-  const updateSettings = (changes) => dispatch(updateStrobeSettings(changes));
 
   useEffect(() => {
     dispatch(showWarningIfNeeded());
@@ -38,28 +39,15 @@ export default function StrobeScreen() {
       mode="strobe"
       footer={(isRunning || !hasLights) && <ModeButton mode="strobe" />}
     >
-      <StrobeStage ringColors={typeColors[type]} hasLights={hasLights} />
-      <StrobeTypePicker
-        value={type}
-        typeColors={typeColors}
-        onChange={(value) => updateSettings({ type: value })}
-      />
+      <HoldCard ringColors={typeColors[type]} hasLights={hasLights} />
+      <StrobeTypePicker value={type} typeColors={typeColors} onChange={setType} />
       {type === 'custom' && (
         <Card>
-          <ColorWheel
-            color={customColor}
-            onChange={(value) => updateSettings({ customColor: value })}
-          />
+          <ColorWheel color={customColor} onChange={setCustomColor} />
         </Card>
       )}
-      {type === 'theme' && (
-        <ThemePicker themeId={theme.id} onChange={(value) => updateSettings({ themeId: value })} />
-      )}
-      <RateCard
-        rateHz={rateHz}
-        hasLights={hasLights}
-        onRateChange={(value) => updateSettings({ rateHz: value })}
-      />
+      {type === 'theme' && <ThemePicker themeId={theme.id} onChange={setThemeId} />}
+      <RateCard hasLights={hasLights} />
       <Footnote text={translate('strobe.softBulbs')} />
     </TabScreen>
   );

@@ -1,6 +1,6 @@
 /** The brightness range. The store pushes one end along when the other passes it. */
 import { BRIGHTNESS_RANGE } from '../../constants/limits';
-import useDiscoSetting from '../../hooks/useDiscoSetting';
+import useModeSetting from '../../hooks/useModeSetting';
 import { translate } from '../../i18n';
 import { formatBrightness } from '../../utils/format';
 import Card from '../Card';
@@ -8,8 +8,8 @@ import Section from '../Section';
 import SliderRow from '../SliderRow';
 
 export default function BrightnessSection() {
-  const [minBri, setMinBri] = useDiscoSetting('minBri');
-  const [maxBri, setMaxBri] = useDiscoSetting('maxBri');
+  const [minBri, setMinBri] = useModeSetting('disco', 'minBri');
+  const [maxBri, setMaxBri] = useModeSetting('disco', 'maxBri');
 
   return (
     <Section title={translate('disco.brightness')}>

@@ -1,13 +1,12 @@
 /** Where Disco takes its colors from: a theme, or the hue range when `themeId` is null. */
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { PERCENT_RANGE } from '../../constants/limits';
 import { spacing } from '../../constants/tokens';
-import useDiscoSetting from '../../hooks/useDiscoSetting';
+import useModeSetting from '../../hooks/useModeSetting';
 import { translate } from '../../i18n';
 import { selectThemeById } from '../../store/selectors';
-import { updateDiscoSettings } from '../../store/slices/settingsSlices';
 import { formatPercent } from '../../utils/format';
 import Card from '../Card';
 import ColorSourceControl from '../ColorSourceControl';
@@ -17,11 +16,8 @@ import SliderRow from '../SliderRow';
 import ThemePicker from '../ThemePicker';
 
 export default function ColorsSection() {
-  const dispatch = useDispatch();
-  const [themeId, setThemeId] = useDiscoSetting('themeId');
-  const [saturation, setSaturation] = useDiscoSetting('saturation');
-  const [hueStart] = useDiscoSetting('hueStart');
-  const [hueEnd] = useDiscoSetting('hueEnd');
+  const [themeId, setThemeId] = useModeSetting('disco', 'themeId');
+  const [saturation, setSaturation] = useModeSetting('disco', 'saturation');
   // Selecting the range clears themeId, so the theme to return to is kept here.
   const [previousThemeId, setPreviousThemeId] = useState(null);
   const theme = useSelector((state) => selectThemeById(state, themeId ?? previousThemeId));
@@ -36,11 +32,7 @@ export default function ColorsSection() {
       <Card style={styles.card}>
         <ColorSourceControl value={themeId === null ? 'range' : 'theme'} onChange={selectSource} />
         {themeId === null ? (
-          <HueRangeControl
-            hueStart={hueStart}
-            hueEnd={hueEnd}
-            onChange={(hueRange) => dispatch(updateDiscoSettings(hueRange))}
-          />
+          <HueRangeControl mode="disco" />
         ) : (
           <ThemePicker themeId={theme.id} onChange={setThemeId} />
         )}

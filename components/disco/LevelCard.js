@@ -2,7 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SENSITIVITY_RANGE, SILENCE_DB_RANGE } from '../../constants/limits';
 import { spacing } from '../../constants/tokens';
-import useDiscoSetting from '../../hooks/useDiscoSetting';
+import useModeSetting from '../../hooks/useModeSetting';
 import { translate } from '../../i18n';
 import { formatDecibels } from '../../utils/format';
 import Card from '../Card';
@@ -12,8 +12,8 @@ import LevelMeter from './LevelMeter';
 import LevelReadout from './LevelReadout';
 
 export default function LevelCard() {
-  const [sensitivity, setSensitivity] = useDiscoSetting('sensitivity');
-  const [silenceDb, setSilenceDb] = useDiscoSetting('silenceDb');
+  const [sensitivity, setSensitivity] = useModeSetting('disco', 'sensitivity');
+  const [silenceDb, setSilenceDb] = useModeSetting('disco', 'silenceDb');
 
   return (
     <Card style={styles.card}>

@@ -5,7 +5,7 @@ import { translate } from '../../i18n';
 import { requestMicrophonePermission, retryMicrophone } from '../../store/thunks/deviceThunks';
 import Notice from '../Notice';
 
-export default function MicrophoneNotice({ problem }) {
+export default function MicrophoneNotice({ problem, ...noticeProps }) {
   const dispatch = useDispatch();
   const { links } = useServices();
 
@@ -33,6 +33,7 @@ export default function MicrophoneNotice({ problem }) {
       title={translate(`disco.microphone.${problem}.title`)}
       message={translate(`disco.microphone.${problem}.message`)}
       {...propsByProblem[problem]}
+      {...noticeProps}
     />
   );
 }

@@ -1,13 +1,13 @@
 /** Selects one of `values` for a field of DiscoSettings, and describes the selected one. */
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/tokens';
-import useDiscoSetting from '../../hooks/useDiscoSetting';
+import useModeSetting from '../../hooks/useModeSetting';
 import { translate } from '../../i18n';
 import AppText from '../AppText';
 import SegmentedControl from '../SegmentedControl';
 
 export default function StyleChoice({ fieldName, values }) {
-  const [selectedValue, setSelectedValue] = useDiscoSetting(fieldName);
+  const [selectedValue, setSelectedValue] = useModeSetting('disco', fieldName);
   const options = values.map((value) => ({
     value,
     label: translate(`disco.${fieldName}.${value}`),

@@ -1,6 +1,6 @@
 /** How the lights change: the transition, and Auto Disco with its burst style. */
 import { AUTO_STYLES, TRANSITIONS } from '../../constants/options';
-import useDiscoSetting from '../../hooks/useDiscoSetting';
+import useModeSetting from '../../hooks/useModeSetting';
 import { translate } from '../../i18n';
 import ListCard from '../ListCard';
 import Section from '../Section';
@@ -8,7 +8,7 @@ import SwitchRow from '../SwitchRow';
 import StyleChoice from './StyleChoice';
 
 export default function StyleSection() {
-  const [autoDisco, setAutoDisco] = useDiscoSetting('autoDisco');
+  const [autoDisco, setAutoDisco] = useModeSetting('disco', 'autoDisco');
 
   return (
     <Section title={translate('disco.style')}>

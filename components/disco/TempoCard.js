@@ -1,12 +1,12 @@
 /** The tempo, and the switch that lets Disco find it in the music. */
-import useDiscoSetting from '../../hooks/useDiscoSetting';
+import useModeSetting from '../../hooks/useModeSetting';
 import { translate } from '../../i18n';
 import ListCard from '../ListCard';
 import SwitchRow from '../SwitchRow';
 import TempoRow from './TempoRow';
 
 export default function TempoCard() {
-  const [beatSync, setBeatSync] = useDiscoSetting('beatSync');
+  const [beatSync, setBeatSync] = useModeSetting('disco', 'beatSync');
   return (
     <ListCard>
       <TempoRow />

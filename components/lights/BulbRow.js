@@ -1,5 +1,7 @@
 /** A bulb: its icon is the power switch, and the rest of the row is the selection checkbox. */
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { PARTY_THEME } from '../../constants/builtInThemes';
 import { colors, radii, sizes, spacing } from '../../constants/tokens';
 import { translate } from '../../i18n';
@@ -10,7 +12,7 @@ import GradientBar from '../GradientBar';
 import Touchable from '../Touchable';
 import BulbSwitch from './BulbSwitch';
 
-export default function BulbRow({ light, onSelect }) {
+function BulbRow({ light, onSelect }) {
   const hasColor = light.type === 'color';
   const typeText = translate(`lights.type.${light.type}`);
   const stateText = joinDetails([
@@ -53,6 +55,16 @@ export default function BulbRow({ light, onSelect }) {
     </View>
   );
 }
+
+/** A change to one light recreates every listed light, so rows compare it by value. */
+function arePropsEqual(previousProps, nextProps) {
+  return (
+    previousProps.onSelect === nextProps.onSelect &&
+    shallowEqual(previousProps.light, nextProps.light)
+  );
+}
+
+export default memo(BulbRow, arePropsEqual);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

@@ -1,4 +1,5 @@
 /** The content of the Lights screen once at least one bulb has been read. */
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { spacing } from '../../constants/tokens';
@@ -18,11 +19,14 @@ export default function LightList({ lights, onRefresh }) {
   const { haptics } = useServices();
   const groups = useSelector((state) => state.lights.groups);
 
-  function changeSelection(changedLights, isSelected) {
-    const lightIds = changedLights.map(({ id }) => id);
-    haptics.playSelection();
-    dispatch(setLightsSelected(lightIds, isSelected));
-  }
+  const changeSelection = useCallback(
+    (changedLights, isSelected) => {
+      const lightIds = changedLights.map(({ id }) => id);
+      haptics.playSelection();
+      dispatch(setLightsSelected(lightIds, isSelected));
+    },
+    [dispatch, haptics],
+  );
 
   return (
     <>

@@ -2,6 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SLEEP_MINUTES } from '../../constants/options';
 import { spacing } from '../../constants/tokens';
+import useModeSetting from '../../hooks/useModeSetting';
 import { translate } from '../../i18n';
 import PickerTile from './PickerTile';
 
@@ -26,24 +27,27 @@ const SLEEP_OPTIONS = [
   ...SLEEP_MINUTES.map((value) => ({ value, label: formatDuration(value * SECONDS_PER_MINUTE) })),
 ];
 
-export default function TimerTiles({ settings, onChange }) {
+export default function TimerTiles() {
+  const [cycleSec, setCycleSec] = useModeSetting('mood', 'cycleSec');
+  const [sleepMin, setSleepMin] = useModeSetting('mood', 'sleepMin');
+
   return (
     <View style={styles.tiles}>
       <PickerTile
         icon="autorenew"
         label={translate('mood.cycle.label')}
         description={translate('mood.cycle.description')}
-        options={listCycleOptions(settings.cycleSec)}
-        value={settings.cycleSec}
-        onChange={(cycleSec) => onChange({ cycleSec })}
+        options={listCycleOptions(cycleSec)}
+        value={cycleSec}
+        onChange={setCycleSec}
       />
       <PickerTile
         icon="moon-waning-crescent"
         label={translate('mood.sleep.label')}
         description={translate('mood.sleep.description')}
         options={SLEEP_OPTIONS}
-        value={settings.sleepMin}
-        onChange={(sleepMin) => onChange({ sleepMin })}
+        value={sleepMin}
+        onChange={setSleepMin}
       />
     </View>
   );

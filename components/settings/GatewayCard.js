@@ -25,15 +25,14 @@ export default function GatewayCard() {
       <GatewayStatus record={record} />
       <PickerRow
         label={translate('settings.speed')}
+        description={translate(`settings.speed.${preset}.detail`)}
         options={RATE_LIMIT_PRESETS.map((value) => ({
           value,
           label: translate(`settings.speed.${value}`),
         }))}
         value={preset}
         onChange={(rateLimitPreset) => dispatch(updatePrefs({ rateLimitPreset }))}
-      >
-        <AppText color="textSecondary">{translate(`settings.speed.${preset}.detail`)}</AppText>
-      </PickerRow>
+      />
       <AppText variant="caption" color="textMuted">
         {translate('settings.speed.tradeOff')}
       </AppText>

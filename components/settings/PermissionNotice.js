@@ -1,34 +1,22 @@
 /** Explains that background listening has no effect until the microphone is allowed. */
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { spacing } from '../../constants/tokens';
-import useServices from '../../hooks/useServices';
 import { translate } from '../../i18n';
-import { requestMicrophonePermission } from '../../store/thunks/deviceThunks';
-import Notice from '../Notice';
+import MicrophoneNotice from '../disco/MicrophoneNotice';
 
 export default function PermissionNotice() {
-  const dispatch = useDispatch();
-  const { links } = useServices();
   const permission = useSelector((state) => state.device.microphonePermission);
-
-  const action = {
-    denied: { labelKey: 'common.openSettings', onPress: () => links.openSystemSettings() },
-    undetermined: {
-      labelKey: 'settings.microphone.allow',
-      onPress: () => dispatch(requestMicrophonePermission()),
-    },
-  }[permission];
-  if (!action) return null;
+  if (permission !== 'denied' && permission !== 'undetermined') return null;
 
   return (
     <View style={styles.notice}>
-      <Notice
+      <MicrophoneNotice
+        problem={permission}
+        tone="warning"
         icon="microphone-off"
         title={translate('settings.microphone.title')}
         message={translate('settings.microphone.message')}
-        actionLabel={translate(action.labelKey)}
-        onAction={action.onPress}
       />
     </View>
   );

@@ -1,16 +1,17 @@
 /** The underside of the gateway, with the security code outlined on its label. */
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import Svg, { Circle, Defs, RadialGradient, Rect, Stop, Text } from 'react-native-svg';
 import { SECURITY_CODE_LENGTH } from '../../constants/limits';
-import { colors, fontFamilies, radii } from '../../constants/tokens';
+import { colors, fontFamilies } from '../../constants/tokens';
 import { translate } from '../../i18n';
+import PreviewFrame from '../PreviewFrame';
 
 const WINDOW_HEIGHT_FRACTION = 0.24;
 
 export default function GatewayLabelPicture() {
   const height = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
   return (
-    <View aria-hidden style={styles.frame}>
+    <PreviewFrame aria-hidden>
       <Svg width="100%" height={height} viewBox="-170 -110 340 220">
         <Defs>
           <RadialGradient id="gatewayGlow">
@@ -40,16 +41,6 @@ export default function GatewayLabelPicture() {
           <Circle key={index} cx={-46 + index * 6} cy={20} r={1.8} fill={colors.background} />
         ))}
       </Svg>
-    </View>
+    </PreviewFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: {
-    overflow: 'hidden',
-    borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.inset,
-  },
-});

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { MAX_SAFE_FLASH_RATE_HZ, STROBE_RATE_HZ_RANGE } from '../../constants/limits';
 import { spacing } from '../../constants/tokens';
+import useModeSetting from '../../hooks/useModeSetting';
 import { translate } from '../../i18n';
 import { selectBaseMode } from '../../store/selectors';
 import { startMode, stopMode } from '../../store/thunks/sessionThunks';
@@ -11,8 +12,9 @@ import ListCard from '../ListCard';
 import SliderRow from '../SliderRow';
 import SwitchRow from '../SwitchRow';
 
-export default function RateCard({ rateHz, hasLights, onRateChange }) {
+export default function RateCard({ hasLights }) {
   const dispatch = useDispatch();
+  const [rateHz, setRateHz] = useModeSetting('strobe', 'rateHz');
   const isToggled = useSelector((state) => selectBaseMode(state) === 'strobe');
 
   return (
@@ -23,7 +25,7 @@ export default function RateCard({ rateHz, hasLights, onRateChange }) {
           valueText={translate('strobe.rate.value', { count: rateHz })}
           value={rateHz}
           range={STROBE_RATE_HZ_RANGE}
-          onChange={onRateChange}
+          onChange={setRateHz}
         />
         <Footnote
           icon="alert"

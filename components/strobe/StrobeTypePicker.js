@@ -2,30 +2,21 @@
 import { StyleSheet, View } from 'react-native';
 import { STROBE_TYPES } from '../../constants/options';
 import { colors, radii, sizes, spacing } from '../../constants/tokens';
-import useServices from '../../hooks/useServices';
 import { translate } from '../../i18n';
 import AppText from '../AppText';
-import Touchable from '../Touchable';
+import RadioButton from '../RadioButton';
 import ColorDisc from './ColorDisc';
 
 const DISC_DIAMETER = 32;
 
 export default function StrobeTypePicker({ value, typeColors, onChange }) {
-  const { haptics } = useServices();
-
-  function selectType(type) {
-    haptics.playSelection();
-    onChange(type);
-  }
-
   return (
     <View role="radiogroup" aria-label={translate('strobe.type.label')} style={styles.row}>
       {STROBE_TYPES.map((type) => (
-        <Touchable
+        <RadioButton
           key={type}
-          role="radio"
-          aria-checked={type === value}
-          onPress={() => selectType(type)}
+          isSelected={type === value}
+          onSelect={() => onChange(type)}
           style={[styles.tile, type === value && styles.selectedTile]}
         >
           <ColorDisc {...typeColors[type]} size={DISC_DIAMETER} />
@@ -37,7 +28,7 @@ export default function StrobeTypePicker({ value, typeColors, onChange }) {
           >
             {translate(`strobe.type.${type}`)}
           </AppText>
-        </Touchable>
+        </RadioButton>
       ))}
     </View>
   );

@@ -6,6 +6,7 @@ import { translate } from '../../i18n';
 import { convertHsvToHex } from '../../utils/color';
 import { getColorName } from '../../utils/colorName';
 import Icon from '../Icon';
+import RadioButton from '../RadioButton';
 import Touchable from '../Touchable';
 
 const RING_WIDTH = 2;
@@ -15,16 +16,15 @@ export default function SwatchGrid({ themeColors, selectedIndex, onSelect, onAdd
   return (
     <View role="radiogroup" style={styles.grid}>
       {themeColors.map((color, index) => (
-        <Touchable
+        <RadioButton
           key={index}
-          role="radio"
           aria-label={translate('editor.swatch', { number: index + 1, name: getColorName(color) })}
-          aria-checked={index === selectedIndex}
-          onPress={() => onSelect(index)}
+          isSelected={index === selectedIndex}
+          onSelect={() => onSelect(index)}
           style={[styles.cell, index === selectedIndex && styles.selectedCell]}
         >
           <View style={[styles.swatch, { backgroundColor: convertHsvToHex(color) }]} />
-        </Touchable>
+        </RadioButton>
       ))}
       {themeColors.length < THEME_COLOR_COUNT_RANGE.max && (
         <Touchable aria-label={translate('editor.addColor')} onPress={onAdd} style={styles.cell}>

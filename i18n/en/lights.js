@@ -1,5 +1,4 @@
 export default {
-  'lights.title': 'Lights',
   'lights.selectedCount': '%{count} of %{total} selected',
   'lights.loading': 'Reading your gateway…',
   'lights.notConnected': 'Not loaded',

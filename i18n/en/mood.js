@@ -28,8 +28,8 @@ export default {
   'mood.shake.description': 'Mixes up the colors while Mood runs',
   'mood.shakeResult': 'Shuffled. Same color on all bulbs: %{policy}',
 
-  'mood.pausesWhenLeft': 'Mood pauses when you leave Glimbeat or lock your phone.',
-  'mood.fadesWhenLeft':
+  'mood.pausesInBackground': 'Mood pauses when you leave Glimbeat or lock your phone.',
+  'mood.fadesInBackground':
     'Mood pauses when you leave Glimbeat or lock your phone. Your lights then fade out by themselves, within 30 minutes.',
 
   'mood.wakeScreen': 'Wake the screen',

@@ -24,7 +24,6 @@ export default {
   'settings.backgroundListening.description': 'Keep going when you leave the app',
   'settings.microphone.title': 'Microphone access is off',
   'settings.microphone.message': 'Until you allow it, Disco pauses when you leave the app.',
-  'settings.microphone.allow': 'Allow microphone',
   'settings.lightTiming': 'Light timing',
   'settings.lightTiming.value': '%{latencyMs} ms early',
   'settings.lightTiming.hint': 'For Beat sync. Raise it if the lights trail the beat.',

@@ -1,13 +1,13 @@
-/** The dark frame that HangingBulbs hang in. It clips their glow. */
+/** The dark frame around a preview or an illustration. It clips the glow. */
 import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../constants/tokens';
 
-export default function BulbStage({ height, ...viewProps }) {
-  return <View style={[styles.stage, { height }]} {...viewProps} />;
+export default function PreviewFrame({ height, ...viewProps }) {
+  return <View style={[styles.frame, { height }]} {...viewProps} />;
 }
 
 const styles = StyleSheet.create({
-  stage: {
+  frame: {
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.border,

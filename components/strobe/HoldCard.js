@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { spacing } from '../../constants/tokens';
 import { selectIsPaused } from '../../store/selectors';
 import { convertHsvToHex } from '../../utils/color';
-import BulbStage from '../BulbStage';
+import PreviewFrame from '../PreviewFrame';
 import HoldButton from './HoldButton';
 import RadialGlow from './RadialGlow';
 import StrobeStatus from './StrobeStatus';
@@ -12,12 +12,12 @@ import StrobeStatus from './StrobeStatus';
 const IDLE_GLOW_OPACITY = 0.45;
 const LIT_GLOW_OPACITY = 0.8;
 
-export default function StrobeStage({ ringColors, hasLights }) {
+export default function HoldCard({ ringColors, hasLights }) {
   const isLit = useSelector((state) => state.session.mode === 'strobe' && !selectIsPaused(state));
   const glowColor = convertHsvToHex(ringColors.palette[0]);
 
   return (
-    <BulbStage>
+    <PreviewFrame>
       <View style={styles.buttonArea}>
         {hasLights && (
           <RadialGlow color={glowColor} opacity={isLit ? LIT_GLOW_OPACITY : IDLE_GLOW_OPACITY} />
@@ -25,7 +25,7 @@ export default function StrobeStage({ ringColors, hasLights }) {
         <HoldButton ringColors={ringColors} isLit={isLit} disabled={!hasLights} />
       </View>
       <StrobeStatus />
-    </BulbStage>
+    </PreviewFrame>
   );
 }
 
