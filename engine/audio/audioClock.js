@@ -7,6 +7,7 @@
 
 /** A delay that every buffer shows for this long is lost audio or clock drift, not a busy thread. */
 const OBSERVATION_WINDOW_MS = 500;
+const MAX_BURST_MS = OBSERVATION_WINDOW_MS / 2;
 /** The last buffer of a burst is up to one buffer late. A delay this far beyond that is a gap. */
 const GAP_MARGIN_MS = 50;
 /** A smaller delay may be jitter, so each window corrects at most this much of it. */
@@ -15,6 +16,7 @@ const MAX_DRIFT_CORRECTION_MS = 4;
 export function createAudioClock() {
   let streamEndTimeMs = Infinity;
   let windowStartTimeMs = null;
+  let lastArrivalTimeMs = null;
   let minDelayMs = Infinity;
 
   /**
@@ -25,13 +27,16 @@ export function createAudioClock() {
     windowStartTimeMs ??= arrivalTimeMs;
     let gapMs = 0;
     if (arrivalTimeMs - windowStartTimeMs >= OBSERVATION_WINDOW_MS) {
-      if (minDelayMs > durationMs + GAP_MARGIN_MS) gapMs = minDelayMs;
+      // A single burst proves no gap: the thread may have stalled again before its last buffer.
+      const isSingleBurst = lastArrivalTimeMs + durationMs - windowStartTimeMs < MAX_BURST_MS;
+      if (!isSingleBurst && minDelayMs > durationMs + GAP_MARGIN_MS) gapMs = minDelayMs;
       else streamEndTimeMs += Math.min(minDelayMs, MAX_DRIFT_CORRECTION_MS);
       windowStartTimeMs = arrivalTimeMs;
       minDelayMs = Infinity;
     }
     streamEndTimeMs = Math.min(streamEndTimeMs + gapMs + durationMs, arrivalTimeMs);
     minDelayMs = Math.min(minDelayMs, arrivalTimeMs - streamEndTimeMs);
+    lastArrivalTimeMs = arrivalTimeMs;
     return { startTimeMs: streamEndTimeMs - durationMs, gapMs };
   }
 

@@ -36,6 +36,10 @@ describe('registerBuffer', () => {
     expect(listGapsMs(results)).toEqual([]);
   });
 
+  it('does not take a burst that a second stall interrupts for a gap', () => {
+    expect(listGapsMs(registerBuffers([0, 1000, 950, 1500, 1450]))).toEqual([]);
+  });
+
   it('reports a lasting delay as one gap', () => {
     expect(listGapsMs(registerBuffers([0, ...Array(40).fill(300)]))).toEqual([300]);
   });
