@@ -25,8 +25,8 @@ export default function Button({
   return (
     <Touchable
       aria-label={label}
-      aria-busy={isLoading}
-      disabled={disabled || isLoading}
+      isBusy={isLoading}
+      disabled={disabled}
       style={[styles.button, styles[variant], style]}
       {...touchableProps}
     >

@@ -7,7 +7,8 @@ import ValueLabel from './ValueLabel';
 export default function SliderRow({ label, valueText, onChange, ...sliderProps }) {
   return (
     <View style={styles.row}>
-      <ValueLabel label={label} valueText={valueText} />
+      {/* The slider announces both texts. */}
+      <ValueLabel aria-hidden label={label} valueText={valueText} />
       <AppSlider label={label} valueText={valueText} onValueChange={onChange} {...sliderProps} />
     </View>
   );

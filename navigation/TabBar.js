@@ -1,11 +1,14 @@
 /** The bottom tab bar. Pass it to the navigator as `tabBar={(props) => <TabBar {...props} />}`. */
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
 import { TAB_ICONS } from '../constants/tabs';
 import { colors, contentColumn, radii, spacing } from '../constants/tokens';
 import { translate } from '../i18n';
+
+// iOS maps neither 'tablist' nor 'tab' to a trait, and Android rejects 'tabbar'.
+const TAB_LIST_ROLE = Platform.select({ ios: 'tabbar', default: 'tablist' });
 
 export default function TabBar({ state, navigation, insets }) {
   function selectTab(route) {
@@ -16,7 +19,7 @@ export default function TabBar({ state, navigation, insets }) {
 
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
-      <View role="tablist" style={styles.tabs}>
+      <View accessibilityRole={TAB_LIST_ROLE} collapsable={false} style={styles.tabs}>
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;
           const color = isSelected ? 'accent' : 'textMuted';
