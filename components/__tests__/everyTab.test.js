@@ -126,10 +126,15 @@ describe('a render error', () => {
 
   afterEach(() => console.error.mockRestore());
 
-  it('shows the crash screen and stops the mode', async () => {
-    const { services } = await crashDuringDisco();
+  it('shows the crash screen', async () => {
+    await crashDuringDisco();
 
     expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  });
+
+  it('stops the mode', async () => {
+    const { services } = await crashDuringDisco();
+
     expect(services.microphone.isCapturing()).toBe(false);
   });
 

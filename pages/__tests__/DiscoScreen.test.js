@@ -23,14 +23,22 @@ describe('first use', () => {
     expect(screen.getByText(WARNING_TITLE)).toBeOnTheScreen();
   });
 
-  it('repeats a declined warning at Start and sends no command', async () => {
+  it('repeats a declined warning at Start', async () => {
+    await openDisco({ prefs: {} });
+    await pressControl('Not now');
+
+    await pressControl('Start disco');
+
+    expect(screen.getByText(WARNING_TITLE)).toBeOnTheScreen();
+  });
+
+  it('sends no command at Start after a declined warning', async () => {
     const { gateway } = await openDisco({ prefs: {} });
     await pressControl('Not now');
 
     await pressControl('Start disco');
     await advanceTime(1000);
 
-    expect(screen.getByText(WARNING_TITLE)).toBeOnTheScreen();
     expect(gateway.commands).toEqual([]);
   });
 

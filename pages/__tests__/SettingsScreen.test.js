@@ -139,12 +139,19 @@ describe('shortcuts', () => {
     expect(screen.getByText('Say “Hey Siri, Disco time”.')).toBeOnTheScreen();
   });
 
-  it('gives the launcher steps and promises no voice control on Android', async () => {
+  it('gives the launcher steps on Android', async () => {
     await renderSettings({ platform: 'android' });
 
     await pressControl('Start disco');
 
     expect(screen.getByText(/Tap “Start disco” to run it/)).toBeOnTheScreen();
+  });
+
+  it('mentions no voice control on Android', async () => {
+    await renderSettings({ platform: 'android' });
+
+    await pressControl('Start disco');
+
     expect(screen.queryByText(/voice|Siri|Assistant/i)).toBeNull();
   });
 });
