@@ -13,7 +13,9 @@ import { colors } from '../constants/tokens';
 
 /** The center of each bulb, as a fraction of the frame's height. */
 const CENTER_HEIGHTS = [0.4, 0.27, 0.46, 0.3, 0.42, 0.28, 0.47, 0.38];
-const CORD_WIDTH = 1.5;
+const CORD_WIDTH = 1;
+/** A wider blur costs more to draw, and shows seams between raster tiles in Chromium. */
+const MAX_BLUR_RADIUS = 68;
 
 export const MAX_BULB_COUNT = CENTER_HEIGHTS.length;
 
@@ -24,7 +26,8 @@ function computeDiameter(bulbCount) {
 /** Returns the lengths of a box shadow: x offset, y offset, blur radius and spread distance. */
 function formatOuterShadow(diameter, frameHeight) {
   const radius = diameter * 0.7 + frameHeight * 0.18;
-  return `0px ${frameHeight * 0.14}px ${radius * 1.5}px ${radius - diameter / 2}px`;
+  const blurRadius = Math.min(radius * 1.5, MAX_BLUR_RADIUS);
+  return `0px ${frameHeight * 0.14}px ${blurRadius}px ${radius - diameter / 2}px`;
 }
 
 export default function HangingBulb({ index, bulbCount, frameHeight, color, glow }) {

@@ -1,5 +1,5 @@
 /** A horizontal list of every theme. It extends over its parent's padding, to the screen's edges. */
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { colors, maxFontScales, radii, spacing } from '../constants/tokens';
@@ -12,18 +12,33 @@ import RadioButton from './RadioButton';
 
 const TILE_WIDTH = 96;
 const TILE_GAP = spacing.sm;
+/** Kept in view on each side of the selected tile, to show that the list continues. */
+const SCROLL_MARGIN = spacing.xl;
+const SCROLL_THROTTLE_MS = 16;
 
 export default function ThemePicker({ themeId, onChange }) {
   const themes = useSelector(selectAllThemes);
   const { fontScale } = useWindowDimensions();
   const tileWidth = TILE_WIDTH * clampToRange(fontScale, { min: 1, max: maxFontScales.compact });
   const scrollRef = useRef(null);
+  const scrollOffsetRef = useRef(0);
+  const [listWidth, setListWidth] = useState(0);
   const selectedIndex = themes.findIndex((theme) => theme.id === themeId);
 
-  // The selected theme scrolls to the second position, so both of its neighbors are in view.
+  // Scrolls by the smallest distance that brings the selected tile into view.
   useEffect(() => {
-    scrollRef.current.scrollTo({ x: Math.max(0, selectedIndex - 1) * (tileWidth + TILE_GAP) });
-  }, [selectedIndex, tileWidth]);
+    if (listWidth === 0) return;
+    const tileLeft = spacing.lg + selectedIndex * (tileWidth + TILE_GAP);
+    const offsetRange = {
+      min: tileLeft + tileWidth + SCROLL_MARGIN - listWidth,
+      max: Math.max(0, tileLeft - SCROLL_MARGIN),
+    };
+    scrollRef.current.scrollTo({ x: clampToRange(scrollOffsetRef.current, offsetRange) });
+  }, [listWidth, selectedIndex, tileWidth]);
+
+  function handleScroll({ nativeEvent }) {
+    scrollOffsetRef.current = nativeEvent.contentOffset.x;
+  }
 
   return (
     <ScrollView
@@ -32,6 +47,9 @@ export default function ThemePicker({ themeId, onChange }) {
       role="radiogroup"
       aria-label={translate('tab.Themes')}
       showsHorizontalScrollIndicator={false}
+      scrollEventThrottle={SCROLL_THROTTLE_MS}
+      onScroll={handleScroll}
+      onLayout={({ nativeEvent }) => setListWidth(nativeEvent.layout.width)}
       style={styles.list}
       contentContainerStyle={styles.tiles}
     >

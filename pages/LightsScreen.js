@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import Banner from '../components/Banner';
 import EmptyState from '../components/EmptyState';
 import LightList from '../components/lights/LightList';
 import LightListSkeleton from '../components/lights/LightListSkeleton';
 import { selectListedLights } from '../components/lights/lightStates';
-import Notice from '../components/Notice';
 import TabScreen from '../components/TabScreen';
 import { colors } from '../constants/tokens';
 import { translate } from '../i18n';
@@ -13,7 +13,8 @@ import { refreshLights, retryConnection } from '../store/thunks/gatewayThunks';
 
 function formatSubtitle(status, lights) {
   if (status === 'loading') return translate('lights.loading');
-  if (status === 'failed') return translate('lights.notConnected');
+  if (status === 'failed') return translate('lights.notLoaded');
+  if (lights.length === 0) return translate('lights.bulbCount', { count: 0 });
   const count = lights.filter((light) => light.isSelected).length;
   return translate('lights.selectedCount', { count, total: lights.length });
 }
@@ -24,7 +25,8 @@ export default function LightsScreen() {
   const lights = useSelector(selectListedLights);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const hasLights = lights.length > 0;
-  const needsSelection = hasLights && !lights.some((light) => light.isSelected && light.reachable);
+  const selectedLights = lights.filter((light) => light.isSelected);
+  const needsSelection = hasLights && !selectedLights.some((light) => light.reachable);
 
   async function refreshList() {
     setIsRefreshing(true);
@@ -45,13 +47,14 @@ export default function LightsScreen() {
           progressBackgroundColor={colors.raisedSurface}
         />
       }
-      // In the footer, the notice does not move the checkboxes under the user's finger.
+      // In the footer, the banner does not move the checkboxes under the user's finger.
       footer={
         needsSelection && (
-          <Notice
+          <Banner
             icon="checkbox-marked-outline"
-            title={translate('lights.noneSelected.title')}
-            message={translate('lights.noneSelected.message')}
+            message={translate(
+              selectedLights.length === 0 ? 'lights.noneSelected' : 'lights.noneReachable',
+            )}
           />
         )
       }

@@ -28,7 +28,7 @@ export default function TempoRow() {
           style={styles.reading}
         >
           <AppText variant="display" color={bpm ? 'textPrimary' : 'textMuted'}>
-            {bpm ?? 0}
+            {bpm ?? translate('disco.tempo.placeholder')}
           </AppText>
           <View style={styles.unit}>
             <AppText variant="bodyStrong" color="textSecondary">

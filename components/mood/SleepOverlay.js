@@ -12,9 +12,9 @@ import Icon from '../Icon';
 const DIM_ANIMATION = FadeIn.duration(1000);
 
 export default function SleepOverlay({ onWake }) {
-  const countdown = useCountdown(useSelector((state) => state.moodSettings.sleepEndsAt));
+  const time = useCountdown(useSelector((state) => state.moodSettings.sleepEndsAt));
   const isFadingOut = useSelector((state) => state.modeStatus.isFadingOut);
-  const text = isFadingOut ? translate('mood.fadingOut') : countdown;
+  const text = isFadingOut ? translate('mood.fadingOut') : translate('mood.offIn', { time });
 
   return (
     <Animated.View entering={DIM_ANIMATION} style={StyleSheet.absoluteFill}>

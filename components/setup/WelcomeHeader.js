@@ -31,7 +31,7 @@ export default function WelcomeHeader() {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.xl },
+  header: { gap: spacing.xl, paddingBottom: spacing.sm },
   text: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   centered: { textAlign: 'center' },
 });

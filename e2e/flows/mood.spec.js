@@ -39,6 +39,12 @@ test('Mood cycles the bulbs until it is stopped from another tab', async ({ page
   await expect.poll(() => getBulbs(page)).toEqual(expectedBulbs);
 });
 
+test('the theme list does not scroll while the selected theme is in view', async ({ page }) => {
+  await page.getByRole('radio', { name: 'Ocean' }).click();
+
+  await expect(page.getByRole('radio', { name: 'Party' })).toBeInViewport({ ratio: 1 });
+});
+
 test('a touch on the dimmed screen does not press the button beneath it', async ({ page }) => {
   const stopButton = page.getByRole('button', { name: 'Stop mood' });
   await pickOption(page, 'Sleep timer', '15 min');

@@ -70,7 +70,7 @@ export default {
   'prompt.photosensitivity.confirm': 'I understand',
   'prompt.backgroundListening.title': 'Keep the show going in the background?',
   'prompt.backgroundListening.message':
-    'Disco pauses when you switch to your music app or lock the phone, unless it may keep listening. You can change this in Settings.',
+    'Disco can keep listening when you switch to your music app or lock the phone. Otherwise it pauses. You can change this in Settings.',
   'prompt.backgroundListening.onlyDisco': 'It listens only while Disco runs.',
   'prompt.backgroundListening.private': 'Nothing is recorded or sent anywhere.',
   'prompt.backgroundListening.confirm': 'Keep listening',

@@ -18,7 +18,7 @@ export default {
     'A call or another app may be using it. Until it is free, tap the tempo yourself.',
 
   'disco.meter.label': 'Sound level: %{value}',
-  'disco.meter.off': 'Meter off',
+  'disco.meter.off': 'Not listening',
   'disco.meter.change': 'Change',
   'disco.meter.silence': 'Silence',
   'disco.indicator.label': '%{name} indicator',
@@ -30,6 +30,7 @@ export default {
 
   'disco.tempo.label': 'Tempo',
   'disco.tempo.unit': 'BPM',
+  'disco.tempo.placeholder': '–',
   'disco.tempo.notSet': 'Not set',
   'disco.tempo.source.none': 'Tap along to the beat',
   'disco.tempo.source.tapped': 'Your tempo',

@@ -1,19 +1,20 @@
 export default {
   'lights.selectedCount': '%{count} of %{total} selected',
   'lights.loading': 'Reading your gateway…',
-  'lights.notConnected': 'Not loaded',
+  'lights.notLoaded': 'Not loaded',
 
   'lights.all.title': 'All lights',
   'lights.all.on': 'All on',
   'lights.all.off': 'All off',
-  'lights.count.on': '%{count} on',
-  'lights.count.off': '%{count} off',
-  'lights.count.inSession': '%{count} in the show',
-  'lights.count.unreachable': '%{count} unreachable',
+  // A no-break space keeps each count with its state when the line wraps.
+  'lights.count.on': '%{count}\u00a0on',
+  'lights.count.off': '%{count}\u00a0off',
+  'lights.count.inSession': '%{count}\u00a0in the show',
+  'lights.count.unreachable': '%{count}\u00a0unreachable',
 
   'lights.groups': 'Groups',
   'lights.bulbs': 'Bulbs',
-  'lights.bulbCount': { one: '1 bulb', other: '%{count} bulbs' },
+  'lights.bulbCount': { zero: 'No bulbs', one: '1 bulb', other: '%{count} bulbs' },
   'lights.state.on': 'On',
   'lights.state.off': 'Off',
   'lights.state.inSession': 'In the show',
@@ -24,8 +25,8 @@ export default {
   'lights.switchLabel': '%{name} power',
   'lights.missingBulbHint': 'Missing a bulb? Pair it with the gateway again in IKEA’s app.',
 
-  'lights.noneSelected.title': 'No lights chosen',
-  'lights.noneSelected.message': 'Tick the reachable bulbs that Disco, Strobe and Mood should use.',
+  'lights.noneSelected': 'Select the bulbs for your show',
+  'lights.noneReachable': 'Select a bulb that is reachable',
   'lights.empty.title': 'No bulbs found on this gateway',
   'lights.empty.message': 'Pair a bulb with the gateway in IKEA’s app, then refresh.',
   'lights.refresh': 'Refresh',

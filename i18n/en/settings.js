@@ -30,7 +30,7 @@ export default {
 
   'settings.lights': 'Lights',
   'settings.restoreLights': 'Restore lights',
-  'settings.restoreLights.description': 'Stop puts them back as they were',
+  'settings.restoreLights.description': 'Puts them back as they were after a show',
 
   'settings.shortcuts.ios': 'Voice shortcuts',
   'settings.shortcuts.android': 'Shortcuts',

@@ -19,7 +19,7 @@ export default {
   },
   'strobe.status.together': 'Every selected bulb joins each flash',
   'strobe.status.roundRobin': 'Bulbs take turns so your gateway keeps up',
-  'strobe.status.atLimit': 'Your lights cannot go faster right now',
+  'strobe.status.atLimit': 'Your lights can’t go faster right now',
 
   'strobe.type.label': 'Strobe type',
   'strobe.type.newColor': 'New color',

@@ -36,7 +36,15 @@ it('says what to do when the last bulb is deselected', async () => {
 
   await pressControl(/^Bulb 1/, 'checkbox');
 
-  expect(screen.getByText('No lights chosen')).toBeOnTheScreen();
+  expect(screen.getByText('Select the bulbs for your show')).toBeOnTheScreen();
+});
+
+it('says what to do when only an unreachable bulb is selected', async () => {
+  await renderApp({ stored: { selection: { lightIds: [], updatedAt: 1 } } });
+
+  await pressControl(/^Counter/, 'checkbox');
+
+  expect(screen.getByText('Select a bulb that is reachable')).toBeOnTheScreen();
 });
 
 it('switches a bulb when its icon is pressed', async () => {
@@ -90,15 +98,25 @@ it('reads the list again on refresh', async () => {
   expect(screen.queryByText('Sofa lamp')).toBeNull();
 });
 
-it('keeps the list when a refresh fails', async () => {
-  const { setFault } = await renderApp();
-  await setFault('gatewayRefusing', true);
+describe('a failed refresh', () => {
+  async function failRefresh() {
+    const { setFault } = await renderApp();
+    await setFault('gatewayRefusing', true);
+    await pressControl('Refresh');
+    await advanceTime(2000);
+  }
 
-  await pressControl('Refresh');
-  await advanceTime(2000);
+  it('shows an error', async () => {
+    await failRefresh();
 
-  expect(screen.getByText('Couldn’t refresh your lights.')).toBeOnTheScreen();
-  expect(screen.getByText('Sofa lamp')).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t refresh your lights.')).toBeOnTheScreen();
+  });
+
+  it('keeps the list', async () => {
+    await failRefresh();
+
+    expect(screen.getByText('Sofa lamp')).toBeOnTheScreen();
+  });
 });
 
 it('loads the list on Try again after a failed first load', async () => {

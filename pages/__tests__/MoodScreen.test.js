@@ -3,6 +3,7 @@ import { openMood, startMood } from '../../__tests__/support/moodScreen';
 import {
   advanceTime,
   dragSlider,
+  getSlider,
   pickOption,
   pressControl,
   setSwitch,
@@ -139,7 +140,7 @@ describe('the dimmed screen', () => {
   it('shows only the countdown after 30 s without a touch', async () => {
     await waitUntilDimmed();
 
-    expect(screen.getAllByText(/./).map(({ props }) => props.children)).toEqual(['14:30']);
+    expect(screen.getAllByText(/./).map(({ props }) => props.children)).toEqual(['Off in 14:30']);
   });
 
   it('does not appear without a sleep timer', async () => {
@@ -154,7 +155,7 @@ describe('the dimmed screen', () => {
     await startMood({ moodSettings: { sleepMin: 15, cycleSec: 600 } });
     await advanceTime(20_000);
 
-    fireEvent(screen.getByText('Brightness'), 'startShouldSetResponderCapture');
+    fireEvent(getSlider('Brightness'), 'startShouldSetResponderCapture');
     await advanceTime(29_000);
 
     expect(queryDimmedScreen()).not.toBeOnTheScreen();
