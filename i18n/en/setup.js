@@ -29,7 +29,8 @@ export default {
   'pair.printedLabel': 'Security Code',
   'pair.codeLabel': 'Security code',
   'pair.counter': '%{length} / %{max}',
-  'pair.hint': 'Capitals matter. It is easy to mix up zero and the letter O, or a capital i and a small L.',
+  'pair.hint':
+    'Capitals matter. It is easy to mix up zero and the letter O, or a capital i and a small L.',
   'pair.timeoutHint': 'If this Wi-Fi has no internet, switch off mobile data and try again.',
   'pair.submit': 'Pair',
   'pair.submitting': 'Pairing…',
