@@ -17,7 +17,7 @@ export const PARTY_THEME = createBuiltInTheme('6b1f0c52-7d0e-4a41-9c11-000000000
   [272, 100],
 ]);
 
-export const CANDLELIGHT_THEME = createBuiltInTheme(
+const CANDLELIGHT_THEME = createBuiltInTheme(
   '6b1f0c52-7d0e-4a41-9c11-000000000002',
   'Candlelight',
   [
@@ -37,7 +37,7 @@ export const OCEAN_THEME = createBuiltInTheme('6b1f0c52-7d0e-4a41-9c11-000000000
   [164, 85],
 ]);
 
-export const FOREST_THEME = createBuiltInTheme('6b1f0c52-7d0e-4a41-9c11-000000000004', 'Forest', [
+const FOREST_THEME = createBuiltInTheme('6b1f0c52-7d0e-4a41-9c11-000000000004', 'Forest', [
   [152, 100],
   [122, 95],
   [92, 90],

@@ -17,3 +17,4 @@ export const SECURITY_CODE_LENGTH = 16;
 
 /** WCAG 2.3.1: the seizure risk rises above three flashes a second. */
 export const MAX_SAFE_FLASH_RATE_HZ = 3;
+export const MIN_SAFE_FLASH_PERIOD_MS = 1000 / MAX_SAFE_FLASH_RATE_HZ;

@@ -1,4 +1,5 @@
 /** Disco: turns analysis frames and a tapped tempo into light changes. */
+import { MIN_SAFE_FLASH_PERIOD_MS } from '../../constants/limits';
 import { createBeatDetector } from '../audio/beatDetector';
 import { FRAME_DURATION_MS } from '../audio/captureFormat';
 import { createSilenceDetector } from '../audio/silenceDetector';
@@ -6,7 +7,6 @@ import { convertPeriodMsToBpm } from '../audio/tapTempo';
 import { createBeatScheduler, MAX_BEAT_INTERVAL_MS } from './disco/beatScheduler';
 import { createBrightnessMapper } from './disco/brightnessMapper';
 import { createBurstTrigger } from './disco/burstTrigger';
-import { MIN_CHANGE_INTERVAL_MS } from './disco/changeLimiter';
 import { createLightOutput } from './disco/lightOutput';
 import { createSilenceDimmer } from './disco/silenceDimmer';
 import { createStatusReporter } from './statusReporter';
@@ -86,7 +86,7 @@ export function startDiscoMode({
 
   function handleSilence() {
     // The last change may be ahead of a beat that is about to end the silence.
-    if (performance.now() - lastAudibleChangeTimeMs < MIN_CHANGE_INTERVAL_MS) return;
+    if (performance.now() - lastAudibleChangeTimeMs < MIN_SAFE_FLASH_PERIOD_MS) return;
     if (isBurst) cancelBurst();
     silenceDimmer.dimNextLights(config);
   }

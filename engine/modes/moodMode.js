@@ -6,9 +6,9 @@ import { createStatusReporter } from './statusReporter';
 /** Timers stand still while the phone sleeps, so the wall-clock deadline is polled. */
 const DEADLINE_POLL_INTERVAL_MS = 1000;
 /** This long after the deadline, someone may have switched the bulbs on for another purpose. */
-const MAX_OVERDUE_MS = 10 * 60_000;
+export const MAX_OVERDUE_MS = 10 * 60_000;
 
-/** onFinish is called when the sleep timer has run its course, and never synchronously. */
+/** `onFinish({ hasFaded })` is called at the end of the sleep timer, and never synchronously. */
 export function startMoodMode({ gateway, random, config: initialConfig, onStatus, onFinish }) {
   const statusReporter = createStatusReporter(onStatus);
   const deadlineTimer = setInterval(() => update(config), DEADLINE_POLL_INTERVAL_MS);
@@ -28,7 +28,8 @@ export function startMoodMode({ gateway, random, config: initialConfig, onStatus
 
   function startFadingOut() {
     const shouldFade = getOverdueMs() <= MAX_OVERDUE_MS;
-    const finishTimer = setTimeout(onFinish, shouldFade ? SLEEP_FADE_MS : 0);
+    const durationMs = shouldFade ? SLEEP_FADE_MS : 0;
+    const finishTimer = setTimeout(() => onFinish({ hasFaded: shouldFade }), durationMs);
     if (shouldFade) {
       startSleepFade({ gateway, lightIds: config.lightIds });
       statusReporter.reportStatus({ nextCycleAt: null, isFadingOut: true });

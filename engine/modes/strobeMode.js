@@ -2,15 +2,13 @@
  * Flashes the selected bulbs. The plan is computed again for every flash, so the rate follows the
  * settings, the selection and the gateway's reply time in both directions.
  */
-import { BRIGHTNESS_RANGE, MAX_SAFE_FLASH_RATE_HZ } from '../../constants/limits';
+import { BRIGHTNESS_RANGE, MIN_SAFE_FLASH_PERIOD_MS } from '../../constants/limits';
 import { convertHsvToLightColor } from '../../utils/color';
 import { estimateDeliveryMs } from './deliveryTime';
 import { createRoundRobin } from './roundRobin';
 import { createStatusReporter } from './statusReporter';
 import { createFlashColorSelector } from './strobe/flashColors';
 import { planFlashes, REQUESTS_PER_FLASH } from './strobe/flashPlan';
-
-const MIN_SAFE_PERIOD_MS = 1000 / MAX_SAFE_FLASH_RATE_HZ;
 
 /** `flashClock` outlives the instance, so that a quick restart cannot exceed the rate. */
 export function startStrobeMode({ gateway, random, flashClock, config: initialConfig, onStatus }) {
@@ -101,7 +99,7 @@ export function startStrobeMode({ gateway, random, flashClock, config: initialCo
 
   function getBlackoutDelayMs() {
     const lastOffTimeMs = flashClock.lastFlashTimeMs + getPlan().onDurationMs;
-    return Math.ceil(lastOffTimeMs + MIN_SAFE_PERIOD_MS - performance.now());
+    return Math.ceil(lastOffTimeMs + MIN_SAFE_FLASH_PERIOD_MS - performance.now());
   }
 
   function update(nextConfig) {

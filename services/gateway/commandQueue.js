@@ -5,12 +5,8 @@
 import { GatewayError } from './gatewayError';
 import { createJobList } from './jobList';
 import { JOB_PRIORITY } from './jobPriority';
+import { TIMER_TOLERANCE_MS } from './rateLimiter';
 
-/**
- * Android fires timers on 16.7 ms frames. A request that is late by up to this much counts as sent
- * on time, since the lateness would otherwise add up and cost one slot in seven.
- */
-const TIMER_TOLERANCE_MS = 20;
 /** Below LightJob's MAX_REFUSAL_COUNT, so a refusing gateway is lost before a bulb is marked. */
 const REFUSALS_BEFORE_PROBE = 2;
 
@@ -54,7 +50,7 @@ export function createCommandQueue({ lightCache, rateLimiter, onLightFailure, on
   function startJob(job, slotMs) {
     const reply = job.sendRequest(connection, slotMs);
     if (reply) {
-      rateLimiter.recordRequest(slotMs);
+      rateLimiter.recordRequest(slotMs, { isUrgent: job.priority === JOB_PRIORITY.urgent });
       awaitReply(job, reply);
     } else {
       jobList.finishTurn(job);
@@ -88,7 +84,7 @@ export function createCommandQueue({ lightCache, rateLimiter, onLightFailure, on
       job.handleErrorReply(error);
       probeAfterRefusals();
     } else {
-      onConnectionError(error);
+      onConnectionError();
     }
   }
 

@@ -23,7 +23,7 @@ export function createGatewayClient(driver) {
   const queue = createCommandQueue({
     lightCache,
     rateLimiter,
-    onConnectionError: (error) => monitor.handleFailure(error),
+    onConnectionError: () => monitor.handleFailure(),
     onLightFailure(lightId, code) {
       lightCache.markUnreachable(lightId);
       events.emit('commandFailed', { lightId, code });
@@ -108,23 +108,32 @@ export function createGatewayClient(driver) {
   /**
    * Queues `{ on, bri, xy, mired, fadeMs }` for a listed, reachable bulb. The options:
    * - `expires`: drop the command rather than send it late.
-   * - `isUrgent`: send it first, and keep it through a lost connection.
+   * - `isUrgent`: send it first, keep it through a lost connection, and send it also to a bulb
+   *   that is marked unreachable, since that mark can be minutes old.
    * - `nextCommandInMs`: end the color fade before then, and keep that slot free.
    */
   function setLight(lightId, state, options) {
     const command = { ...state, ...options };
-    const canWait = command.isUrgent || !monitor.isLost();
-    if (canWait && lightCache.getLight(lightId)?.reachable) queue.enqueueCommand(lightId, command);
+    const light = lightCache.getLight(lightId);
+    if (!light) return;
+    if (command.isUrgent || (light.reachable && !monitor.isLost())) {
+      queue.enqueueCommand(lightId, command);
+    }
+  }
+
+  function sortReachableFirst(lights) {
+    const isReachable = ({ id }) => lightCache.getLight(id)?.reachable;
+    return [...lights.filter(isReachable), ...lights.filter((light) => !isReachable(light))];
   }
 
   function setAll(on) {
-    const lightIds = lightCache.getLights().map(({ id }) => id);
+    const lightIds = sortReachableFirst(lightCache.getLights()).map(({ id }) => id);
     queue.cancelCommands(lightIds);
     lightIds.forEach((id) => setLight(id, { on }, { isUrgent: true }));
   }
 
   function restoreLights(lights) {
-    lights.forEach((light) => setLight(light.id, createRestoreCommand(light)));
+    sortReachableFirst(lights).forEach((light) => setLight(light.id, createRestoreCommand(light)));
   }
 
   return {

@@ -1,4 +1,5 @@
 /** The order of the command queue: by priority, and round robin within a priority. */
+import { createFlashGuard } from './flashGuard';
 import { JOB_PRIORITY } from './jobPriority';
 import { LightJob } from './lightJob';
 import { LIGHT_INTERVAL_MS } from './rateLimiter';
@@ -12,6 +13,7 @@ export function createJobList({ lightCache, rateLimiter, onLightFailure }) {
   const lightJobs = new Map();
   /** In order of arrival. A command that replaces another keeps its position. */
   const pendingJobs = new Set();
+  const admitFlash = createFlashGuard();
 
   function getFadeStepMs() {
     const nowMs = performance.now();
@@ -24,7 +26,13 @@ export function createJobList({ lightCache, rateLimiter, onLightFailure }) {
 
   function addCommand(lightId, command) {
     if (!lightJobs.has(lightId)) {
-      const options = { lightCache, rateLimiter, getFadeStepMs, onFailure: onLightFailure };
+      const options = {
+        lightCache,
+        rateLimiter,
+        admitFlash,
+        getFadeStepMs,
+        onFailure: onLightFailure,
+      };
       lightJobs.set(lightId, new LightJob(lightId, options));
     }
     const job = lightJobs.get(lightId);
@@ -64,9 +72,10 @@ export function createJobList({ lightCache, rateLimiter, onLightFailure }) {
     return spare.startMs + durationMs <= regular.startMs ? spare : regular;
   }
 
-  /** Moves the job to the end, or removes it if it is done. An urgent job keeps its position. */
+  /** Moves the job to the end, or removes it if it is done. */
   function finishTurn(job) {
-    if (job.priority !== JOB_PRIORITY.urgent) pendingJobs.delete(job);
+    const keepsPosition = job.priority === JOB_PRIORITY.urgent && job.refusalCount === 0;
+    if (!keepsPosition) pendingJobs.delete(job);
     if (job.isPending) pendingJobs.add(job);
     promoteOverdueRead();
   }

@@ -9,10 +9,17 @@ import { LIGHT_INTERVAL_MS } from './rateLimiter';
 import { WriteHistory } from './writeHistory';
 
 const EXPIRY_MS = 250;
+/** A command that outlived a long outage must not light a room in the middle of the night. */
+const MAX_COMMAND_AGE_MS = 10 * 60_000;
 const MAX_REFUSAL_COUNT = 3;
+/** About 30 s of back-off. */
+const MAX_URGENT_REFUSAL_COUNT = 16;
 
 export class LightJob {
-  /** `{ command, queuedMs, remainingRequests }`; the last is null until one is acknowledged. */
+  /**
+   * `{ command, queuedMs, queuedAt, remainingRequests }`. queuedAt is on the wall clock, which also
+   * runs while the phone sleeps. remainingRequests is null until a request is acknowledged.
+   */
   pending = null;
   /** What an expiring command replaced. It becomes pending again if that command expires. */
   fallback = null;
@@ -23,10 +30,11 @@ export class LightJob {
   history = new WriteHistory();
   refusalCount = 0;
 
-  constructor(lightId, { lightCache, rateLimiter, getFadeStepMs, onFailure }) {
+  constructor(lightId, { lightCache, rateLimiter, admitFlash, getFadeStepMs, onFailure }) {
     this.lightId = lightId;
     this.lightCache = lightCache;
     this.rateLimiter = rateLimiter;
+    this.admitFlash = admitFlash;
     this.getFadeStepMs = getFadeStepMs;
     this.onFailure = onFailure;
   }
@@ -72,7 +80,7 @@ export class LightJob {
     if (!command.expires) this.fallback = null;
     else if (!previous?.expires) this.fallback = this.pending;
     const queuedMs = performance.now();
-    this.pending = { command, queuedMs, remainingRequests: null };
+    this.pending = { command, queuedMs, queuedAt: Date.now(), remainingRequests: null };
     this.nextCommandMs = queuedMs + (command.nextCommandInMs ?? -Infinity);
   }
 
@@ -80,14 +88,22 @@ export class LightJob {
     this.pending = null;
     this.fallback = null;
     this.deferredColor = null;
+    this.refusalCount = 0;
     this.nextCommandMs = -Infinity;
+  }
+
+  get isDeliverable() {
+    const { command, queuedAt } = this.pending;
+    if (!this.light || !(this.light.reachable || command.isUrgent)) return false;
+    return isInstantOff(command) || Date.now() - queuedAt <= MAX_COMMAND_AGE_MS;
   }
 
   /** Returns the requests to send, or none if the command is of no use any more. */
   prepareRequests(nowMs) {
     const { queuedMs, remainingRequests } = this.pending;
-    const isExpired = this.canExpire && nowMs - queuedMs > EXPIRY_MS;
-    const isSkipped = isExpired || !this.light?.reachable;
+    const isExpired =
+      this.canExpire && (nowMs - queuedMs > EXPIRY_MS || !this.admitFlash(queuedMs, nowMs));
+    const isSkipped = isExpired || !this.isDeliverable;
     const requests = isSkipped ? [] : (remainingRequests ?? this.planCommand(nowMs));
     if (requests.length === 0) this.pending = isExpired ? this.fallback : null;
     this.fallback = null;
@@ -124,8 +140,8 @@ export class LightJob {
   /** A refused command stays pending, so it is sent again after the back-off. */
   handleErrorReply({ code }) {
     this.refusalCount += 1;
-    if (code === 'refused' && this.refusalCount < MAX_REFUSAL_COUNT) return;
-    this.refusalCount = 0;
+    const maxCount = this.pending?.command.isUrgent ? MAX_URGENT_REFUSAL_COUNT : MAX_REFUSAL_COUNT;
+    if (code === 'refused' && this.refusalCount < maxCount) return;
     this.cancel();
     this.onFailure(this.lightId, code);
   }

@@ -34,7 +34,8 @@ function interpolateColor(light, { xy, mired }, fraction) {
 /** Splits a fade into steps that end, with their margin, within `availableMs`. */
 function planColorFade(color, fadeMs, availableMs, light) {
   const stepCount = Math.max(1, Math.floor(Math.min(fadeMs, availableMs) / light.fadeStepMs));
-  const stepMs = Math.min(fadeMs + FADE_MARGIN_MS, availableMs) / stepCount;
+  const totalMs = Math.min(fadeMs + FADE_MARGIN_MS, availableMs);
+  const stepMs = Math.min(totalMs / stepCount, light.fadeStepMs);
   const unitCount = Math.max(1, Math.floor((stepMs - FADE_MARGIN_MS) / FADE_RESOLUTION_MS));
   return Array.from({ length: stepCount }, (_, index) => ({
     ...(index === stepCount - 1 ? color : interpolateColor(light, color, (index + 1) / stepCount)),

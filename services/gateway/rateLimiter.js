@@ -1,15 +1,19 @@
 /** The command queue's global rate limit: when the next request of any kind may leave. */
+import { REQUEST_RETRANSMISSION_MS } from '../../constants/gateway';
 import { clampToRange, interpolateLinear } from '../../utils/math';
 
 /** The shortest time between two writes to one bulb, at every preset. */
 export const LIGHT_INTERVAL_MS = 100;
+/**
+ * Android fires timers on 16.7 ms frames. A request that is late by up to this much counts as sent
+ * on time, since the lateness would otherwise add up and cost one slot in seven.
+ */
+export const TIMER_TOLERANCE_MS = 20;
 
 const REQUEST_INTERVALS_MS = { standard: 100, fast: 40, maximum: 0 };
 const BACKOFF_RANGE_MS = { min: 500, max: 2000 };
 /** Low enough that one retransmitted request does not make the gateway count as slow. */
 const REPLY_TIME_SMOOTHING = 0.25;
-/** The driver repeats a request after this time without a reply. */
-const RETRANSMISSION_DELAY_MS = 250;
 
 const MIN_FADE_STEP_MS = 1000;
 /** Fade steps use at most one slot in three. */
@@ -18,6 +22,7 @@ const SLOTS_PER_FADE_STEP = 3;
 export function createRateLimiter() {
   let requestIntervalMs = REQUEST_INTERVALS_MS.standard;
   let lastSlotMs = -Infinity;
+  let wasUrgent = false;
   let backoffMs = 0;
   let backoffEndMs = -Infinity;
   let replyTimeMs = null;
@@ -28,14 +33,20 @@ export function createRateLimiter() {
    */
   function estimateArrivalMs() {
     const nowMs = performance.now();
-    const thresholdMs = Math.max(RETRANSMISSION_DELAY_MS, 2 * (replyTimeMs ?? 0));
+    const thresholdMs = Math.max(REQUEST_RETRANSMISSION_MS, 2 * (replyTimeMs ?? 0));
     return nowMs - lastSlotMs >= thresholdMs ? nowMs : lastSlotMs;
+  }
+
+  /** No later command repairs a dropped All off or restore, so these never risk a faster preset. */
+  function getNextSlotMs() {
+    const intervalMs = wasUrgent ? REQUEST_INTERVALS_MS.standard : requestIntervalMs;
+    return Math.max(lastSlotMs + intervalMs, backoffEndMs);
   }
 
   return {
     estimateArrivalMs,
+    getNextSlotMs,
     getLastSlotMs: () => lastSlotMs,
-    getNextSlotMs: () => Math.max(lastSlotMs + requestIntervalMs, backoffEndMs),
     getTiming: () => ({ requestIntervalMs, lightIntervalMs: LIGHT_INTERVAL_MS, replyTimeMs }),
     computeFadeStepMs: (lightCount) =>
       Math.max(MIN_FADE_STEP_MS, lightCount * SLOTS_PER_FADE_STEP * requestIntervalMs),
@@ -43,8 +54,9 @@ export function createRateLimiter() {
     setPreset(preset) {
       requestIntervalMs = REQUEST_INTERVALS_MS[preset];
     },
-    recordRequest(slotMs) {
+    recordRequest(slotMs, { isUrgent }) {
       lastSlotMs = slotMs;
+      wasUrgent = isUrgent;
     },
     recordReply(elapsedMs) {
       lastSlotMs = estimateArrivalMs();

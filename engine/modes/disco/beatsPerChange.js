@@ -1,4 +1,4 @@
-import { MIN_CHANGE_INTERVAL_MS } from './changeLimiter';
+import { MIN_SAFE_FLASH_PERIOD_MS } from '../../../constants/limits';
 
 const MAX_FOURTH_BEAT_SENSITIVITY = 25;
 const MAX_SECOND_BEAT_SENSITIVITY = 50;
@@ -8,6 +8,6 @@ const TEMPO_TOLERANCE = 0.02;
 /** Returns 1, 2 or 4: a known beat grid changes the lights on every, every second or fourth beat. */
 export function computeBeatsPerChange(periodMs, sensitivity) {
   if (sensitivity <= MAX_FOURTH_BEAT_SENSITIVITY) return 4;
-  const isTooFast = periodMs < MIN_CHANGE_INTERVAL_MS * (1 - TEMPO_TOLERANCE);
+  const isTooFast = periodMs < MIN_SAFE_FLASH_PERIOD_MS * (1 - TEMPO_TOLERANCE);
   return isTooFast || sensitivity <= MAX_SECOND_BEAT_SENSITIVITY ? 2 : 1;
 }

@@ -1,7 +1,5 @@
 /** Starts light changes at least 1/3 s apart, whatever triggers them, across restarts too. */
-import { MAX_SAFE_FLASH_RATE_HZ } from '../../../constants/limits';
-
-export const MIN_CHANGE_INTERVAL_MS = 1000 / MAX_SAFE_FLASH_RATE_HZ;
+import { MIN_SAFE_FLASH_PERIOD_MS } from '../../../constants/limits';
 
 /**
  * React Native fires timers once per display frame. The interval counts from the time at which a
@@ -14,7 +12,7 @@ export function createChangeLimiter(flashClock) {
 
   /** Calls applyChange as soon as allowed, or never if that is over maxDelayMs after dueTimeMs. */
   function requestChange(applyChange, { dueTimeMs, maxDelayMs }) {
-    const allowedTimeMs = flashClock.lastFlashTimeMs + MIN_CHANGE_INTERVAL_MS;
+    const allowedTimeMs = flashClock.lastFlashTimeMs + MIN_SAFE_FLASH_PERIOD_MS;
     if (allowedTimeMs - dueTimeMs > maxDelayMs) return;
 
     const nowMs = performance.now();

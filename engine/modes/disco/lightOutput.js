@@ -2,10 +2,10 @@
  * Turns each light change into commands for as many bulbs as the gateway can take. Each command
  * announces the next change (`nextCommandInMs`), so that the queue keeps that slot free.
  */
+import { MIN_SAFE_FLASH_PERIOD_MS } from '../../../constants/limits';
 import { selectRandomItem } from '../../../utils/random';
 import { createRoundRobin } from '../roundRobin';
 import { createBurstFlasher } from './burstFlasher';
-import { MIN_CHANGE_INTERVAL_MS } from './changeLimiter';
 import { createColorSequence } from './colorSequence';
 import { countLightsPerChange } from './requestBudget';
 import { planSmoothTransition } from './smoothTransition';
@@ -42,7 +42,7 @@ export function createLightOutput({ gateway, random, getConfig }) {
     const { settings } = getConfig();
     if (isBurst && settings.autoStyle === 'strobe') {
       // Without a beat grid, the next flash can come as early as the change limiter allows.
-      burstFlasher.sendFlash({ bri, periodMs: isPredicted ? periodMs : MIN_CHANGE_INTERVAL_MS });
+      burstFlasher.sendFlash({ bri, periodMs: isPredicted ? periodMs : MIN_SAFE_FLASH_PERIOD_MS });
       return;
     }
 

@@ -5,12 +5,8 @@ export const SLEEP_FADE_MS = 30_000;
 
 const UNATTENDED_FADE_MS_RANGE = { min: 0, max: 30 * 60_000 };
 
-function fadeLightsOff(gateway, lightIds, fadeMs) {
-  lightIds.forEach((lightId) => gateway.setLight(lightId, { on: false, fadeMs }));
-}
-
 export function startSleepFade({ gateway, lightIds }) {
-  fadeLightsOff(gateway, lightIds, SLEEP_FADE_MS);
+  lightIds.forEach((lightId) => gateway.setLight(lightId, { on: false, fadeMs: SLEEP_FADE_MS }));
 }
 
 /**
@@ -18,7 +14,6 @@ export function startSleepFade({ gateway, lightIds }) {
  * itself until sleepEndsAt (epoch ms), so that the lights do not stay on all night.
  */
 export function startUnattendedFade({ gateway, lightIds, sleepEndsAt }) {
-  const litLightIds = lightIds.filter((lightId) => gateway.getLight(lightId)?.on);
   const fadeMs = clampToRange(sleepEndsAt - Date.now(), UNATTENDED_FADE_MS_RANGE);
-  fadeLightsOff(gateway, litLightIds, fadeMs);
+  lightIds.forEach((id) => gateway.setLight(id, { on: false, fadeMs }, { isUrgent: true }));
 }

@@ -1,16 +1,16 @@
 /** A CoAP client (RFC 7252) that sends confirmable requests over any datagram transport. */
 import { Buffer } from 'buffer';
 import { generate } from 'coap-packet';
+import { REQUEST_RETRANSMISSION_MS } from '../../../constants/gateway';
 import { encodeUint } from '../dtls/bytes';
 import { GatewayError } from '../gatewayError';
 import { requestAllBlocks } from './blockTransfer';
 import { COAP_CODE, createPathOptions, decodeMessage, isResponseCode } from './coapMessages';
 
 /**
- * The defaults of section 4.8 would stall a light show for 2 s per lost datagram. These values give
+ * The defaults of section 4.8 would stall a light show for 2 s per lost datagram. This timeout covers
  * 8 transmissions: with 10% loss in each direction, 1 request in about 600,000 times out.
  */
-const RETRANSMISSION_INTERVAL_MS = 250;
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 2000;
 /** Counted from the empty ACK. Leaves the server time for one retransmission, due within 3 s. */
 const SEPARATE_RESPONSE_TIMEOUT_MS = 4000;
@@ -63,7 +63,7 @@ export function createCoapClient({ send, firstMessageId }) {
       exchange.retransmissionTimer = setInterval(() => {
         exchange.wasRetransmitted = true;
         send(bytes);
-      }, RETRANSMISSION_INTERVAL_MS);
+      }, REQUEST_RETRANSMISSION_MS);
       send(bytes);
     });
   }

@@ -122,17 +122,21 @@ describe('startUnattendedFade', () => {
 
     fadeUnattended(mood, remainingMs);
 
-    expect(mood.setLight.mock.calls).toEqual([[FIRST_LIGHT_ID, { on: false, fadeMs }]]);
+    expect(mood.setLight.mock.calls).toEqual([
+      [FIRST_LIGHT_ID, { on: false, fadeMs }, { isUrgent: true }],
+    ]);
   });
 
   it('leaves a bulb that is off alone', async () => {
     const mood = await startPausedMood();
     mood.client.setAll(false);
     await advanceTime(1000);
+    mood.fakeGateway.clearCommands();
 
     fadeUnattended(mood, 12 * MINUTE_MS);
+    await advanceTime(2000);
 
-    expect(mood.setLight).not.toHaveBeenCalled();
+    expect(mood.fakeGateway.commands).toEqual([]);
   });
 
   it('is undone when Mood resumes before the deadline', async () => {
