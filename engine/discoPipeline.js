@@ -3,7 +3,7 @@ import { createAudioAnalyzer } from './audio/audioAnalyzer';
 import { convertBpmToPeriodMs } from './audio/tapTempo';
 import { startDiscoMode } from './modes/discoMode';
 
-/** Takes the options of startDiscoMode. */
+/** Takes the options of startDiscoMode. `config.tapCount` counts the taps of the last series. */
 export function startDiscoPipeline(options) {
   const mode = startDiscoMode(options);
   const analyzer = createAudioAnalyzer({ onFrame: mode.handleFrame });
@@ -16,10 +16,9 @@ export function startDiscoPipeline(options) {
   }
 
   function update(nextConfig) {
-    const { lastTapTimeMs, settings } = nextConfig;
-    const isNewTap =
-      lastTapTimeMs !== config.lastTapTimeMs || settings.tapBpm !== config.settings.tapBpm;
-    if (isNewTap && lastTapTimeMs !== null && settings.tapBpm !== null) {
+    const { lastTapTimeMs, tapCount, settings } = nextConfig;
+    // At the first tap of a series, tapBpm is still that of an earlier song.
+    if (tapCount > 1 && lastTapTimeMs !== config.lastTapTimeMs) {
       analyzer.applyTap({
         periodMs: convertBpmToPeriodMs(settings.tapBpm),
         beatTimeMs: lastTapTimeMs,

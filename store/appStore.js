@@ -5,6 +5,7 @@ import { createGatewayClient } from '../services/gateway/gatewayClient';
 import { createPersistenceEnhancer } from './persistence/persistenceEnhancer';
 import { createSessionListener } from './session/sessionListener';
 import { sleepDeadlineListener } from './session/sleepDeadlineListener';
+import { createStallListener } from './session/stallListener';
 import { connectionSlice } from './slices/connectionSlice';
 import { deviceSlice } from './slices/deviceSlice';
 import { gatewaySlice } from './slices/gatewaySlice';
@@ -77,5 +78,6 @@ export function createAppStore(deviceServices) {
 
   listenerMiddleware.startListening(sleepDeadlineListener);
   listenerMiddleware.startListening(createSessionListener(store, services));
+  listenerMiddleware.startListening(createStallListener());
   return { store, services };
 }

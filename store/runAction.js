@@ -1,12 +1,14 @@
 /** The actions behind the `lights://` links, which voice and launcher shortcuts open. */
 import { selectIsPaired } from './selectors';
 import { requestTab } from './slices/uiSlice';
+import { retryConnection } from './thunks/gatewayThunks';
 import { switchAllLights } from './thunks/lightThunks';
 import { startMode } from './thunks/sessionThunks';
 import { waitUntil, waitUntilRehydrated } from './thunks/waitThunks';
 import { showError, showInfo } from './toasts';
 
 const ACTION_URL_PATTERN = /^lights:\/*([^?#]*)/i;
+const CONNECTION_TIMEOUT_MS = 10_000;
 
 const ACTIONS = [
   { name: 'all-on', tabName: 'Lights', createThunk: () => switchAllLights(true) },
@@ -26,6 +28,21 @@ function findAction(name) {
   return ACTIONS.find((action) => action.name === normalizedName);
 }
 
+/** A listing in progress is awaited to its end; a failed one gets the time for two retries. */
+const waitForLights = () => async (dispatch, getState) => {
+  const waitForStatus = (statuses, timeoutMs) =>
+    dispatch(
+      waitUntil(
+        (state) => !selectIsPaired(state) || statuses.includes(state.lights.status),
+        timeoutMs,
+      ),
+    );
+
+  if (getState().lights.status === 'failed') dispatch(retryConnection());
+  await waitForStatus(['ready', 'failed']);
+  await waitForStatus(['ready'], CONNECTION_TIMEOUT_MS);
+};
+
 export const runAction = (name) => async (dispatch, getState) => {
   await dispatch(waitUntilRehydrated());
   const action = findAction(name);
@@ -34,11 +51,11 @@ export const runAction = (name) => async (dispatch, getState) => {
     return;
   }
 
-  await dispatch(waitUntil((state) => !selectIsPaired(state) || state.lights.status !== 'loading'));
+  await dispatch(waitForLights());
   if (!selectIsPaired(getState())) {
     // The navigator already shows the setup screens.
     dispatch(showInfo('action.pairFirst'));
-  } else if (getState().lights.status === 'failed') {
+  } else if (getState().lights.status !== 'ready') {
     dispatch(showError('pair.error.timeout'));
   } else {
     dispatch(requestTab(action.tabName));

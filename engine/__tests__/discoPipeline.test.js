@@ -44,7 +44,8 @@ describe('the Disco pipeline', () => {
     const { config, update, playMusic, getLastCommandPhaseMs } = startPipeline();
     playMusic(6300);
 
-    update({ ...config, settings: { ...config.settings, tapBpm: 120 }, lastTapTimeMs: 6300 });
+    const settings = { ...config.settings, tapBpm: 120 };
+    update({ ...config, settings, lastTapTimeMs: 6300, tapCount: 2 });
     playMusic(1500);
 
     expect(getLastCommandPhaseMs()).toBe(150);

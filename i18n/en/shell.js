@@ -15,7 +15,7 @@ export default {
   'session.shakeFailed': 'Glimbeat can’t sense a shake on this phone.',
 
   'storage.readFailed': 'Some saved data didn’t load. It is untouched: restart the app to retry.',
-  'storage.writeFailed': 'Your last change wasn’t saved. Check that your phone has free space.',
+  'storage.writeFailed': 'A change wasn’t saved. Check that your phone has free space.',
   'storage.keyNotDeleted': 'Unpaired, but the gateway’s key couldn’t be removed from this phone.',
 
   'theme.copySuffix': ' copy',

@@ -82,6 +82,12 @@ it('highlights All on once every reachable bulb is on', async () => {
   expect(screen.getByRole('radio', { name: 'All on' })).toBeChecked();
 });
 
+it('suggests pairing a missing bulb again', async () => {
+  await renderApp();
+
+  expect(screen.getByText(/Missing a bulb\? Pair it with the gateway again/)).toBeOnTheScreen();
+});
+
 it('has an empty state', async () => {
   await renderApp({ home: createColorHome(0) });
 

@@ -85,6 +85,14 @@ describe('Setup', () => {
 });
 
 describe('Pair', () => {
+  it('warns of characters that look alike', async () => {
+    await renderSetup();
+
+    await chooseFoundGateway();
+
+    expect(screen.getByText(/zero and the letter O/)).toBeOnTheScreen();
+  });
+
   it('gives the length of an incomplete code', async () => {
     await renderSetup();
     await chooseFoundGateway();

@@ -3,6 +3,7 @@ import { advanceTime, startStore } from '../../__tests__/support/startStore';
 import { RETURNING_USER_PREFS } from '../../__tests__/support/testServices';
 import { createColorHome } from '../../dev/fakeHomes';
 import { runAction } from '../runAction';
+import { connectStoredGateway } from '../thunks/gatewayThunks';
 
 const home = createColorHome(2);
 
@@ -72,7 +73,45 @@ it('reports a gateway that does not answer on a cold start', async () => {
   const { getState, setFault } = await startStore({ initialUrl: 'lights://mood', startupMs: 0 });
 
   setFault('gatewayDropping', true);
-  await advanceTime(5000);
+  await advanceTime(15_000);
 
   expect(getState().ui.toast.message).toBe('Gateway not reachable – same Wi-Fi?');
+});
+
+it('runs an action once a gateway that was silent at launch answers', async () => {
+  const options = { home, initialUrl: 'lights://all-off', startupMs: 0 };
+  const { gateway, setFault } = await startStore(options);
+  setFault('gatewayDropping', true);
+  await advanceTime(3000);
+
+  setFault('gatewayDropping', false);
+  await advanceTime(5000);
+
+  expect(getPowerStates(gateway)).toEqual([false, false]);
+});
+
+it('reads the lights again if their first listing was refused', async () => {
+  const { dispatch, gateway, setFault } = await startStore({ home });
+  setFault('gatewayRefusing', true);
+  await dispatch(connectStoredGateway());
+  await advanceTime(200);
+  setFault('gatewayRefusing', false);
+
+  dispatch(runAction('all-off'));
+  await advanceTime(3000);
+
+  expect(getPowerStates(gateway)).toEqual([false, false]);
+});
+
+it('starts a new Mood in place of one that was suspended past its deadline', async () => {
+  const options = { platform: 'ios', stored: { moodSettings: { sleepMin: 15 } } };
+  const { dispatch, gateway, setFault } = await startSession('mood', options);
+  setFault('background', true);
+  await advanceTime(30 * 60_000);
+
+  setFault('background', false);
+  await dispatch(runAction('mood'));
+  await advanceTime(3000);
+
+  expect(getPowerStates(gateway)).toEqual([true, true, true]);
 });

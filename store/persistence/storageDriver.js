@@ -14,6 +14,8 @@ export function createStorageDriver(storage, onReadError) {
   const { readRecord, writeRecord } = createRecordStorage(storage, onReadError);
   /** Only these are ever removed, so a theme that failed to load stays in storage. */
   const knownThemeIds = new Set();
+  const newestDataBySliceName = new Map();
+  const unsavedSliceNames = new Set();
 
   async function listThemeKeys() {
     try {
@@ -47,12 +49,30 @@ export function createStorageDriver(storage, onReadError) {
     return Promise.all([...themes.map(writeTheme), ...deletedIds.map(removeTheme)]);
   }
 
+  async function writeSlice(sliceName) {
+    const data = newestDataBySliceName.get(sliceName);
+    unsavedSliceNames.delete(sliceName);
+    try {
+      await (sliceName === 'themes'
+        ? writeThemes(data)
+        : writeRecord(KEY_PREFIX + sliceName, data));
+    } catch (error) {
+      unsavedSliceNames.add(sliceName);
+      throw error;
+    }
+  }
+
   return {
     getItem: (sliceName) =>
       sliceName === 'themes'
         ? readThemes()
         : readRecord(KEY_PREFIX + sliceName, RECORD_SCHEMAS[sliceName]),
-    setItem: (sliceName, data) =>
-      sliceName === 'themes' ? writeThemes(data) : writeRecord(KEY_PREFIX + sliceName, data),
+
+    /** Also repeats the writes that failed earlier, which redux-remember does not. */
+    setItem(sliceName, data) {
+      newestDataBySliceName.set(sliceName, data);
+      unsavedSliceNames.add(sliceName);
+      return Promise.all([...unsavedSliceNames].map(writeSlice));
+    },
   };
 }

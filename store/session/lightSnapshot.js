@@ -60,7 +60,8 @@ export function createLightSnapshot(dispatch, gateway) {
 
     async restoreLights(state) {
       releaseLights(listSavedIds(), state);
-      const restore = dispatch(flushCommands());
+      dispatch(flushCommands());
+      const restore = gateway.waitUntilIdle();
       pendingRestore = restore;
       await restore;
       if (pendingRestore === restore) discardSnapshot();

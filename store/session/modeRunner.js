@@ -12,7 +12,7 @@ import {
   selectStrobePalette,
 } from '../selectors';
 import { clearModeStatus, setModeStatus } from '../slices/modeStatusSlice';
-import { abortSession } from '../slices/sessionSlice';
+import { finishSleepTimer } from '../thunks/lightThunks';
 
 const MODES = {
   disco: {
@@ -24,6 +24,7 @@ const MODES = {
       latencyCompensationMs: state.prefs.latencyCompensationMs,
       hasMicrophone: selectHasMicrophone(state),
       lastTapTimeMs: state.gestures.tapTimesMs.at(-1) ?? null,
+      tapCount: state.gestures.tapTimesMs.length,
     }),
   },
   strobe: {
@@ -57,7 +58,7 @@ export function createModeRunner(dispatch, { gateway, liveEvents, random }) {
     // Shared by all instances, so that quick restarts cannot exceed the flash rate limit.
     flashClock: { lastFlashTimeMs: -Infinity },
     onStatus: (status) => dispatch(setModeStatus(status)),
-    onFinish: () => dispatch(abortSession()),
+    onFinish: (result) => dispatch(finishSleepTimer(result)),
   };
   /** `{ mode, config, instance }`, or null. */
   let running = null;

@@ -47,6 +47,5 @@ export function selectBackgroundTaskVariant(state, canRunIndefinitely) {
   if (canRunIndefinitely && baseMode === 'disco' && selectCanListenInBackground(state)) {
     return 'disco';
   }
-  const isFlushing = connection.status === 'connected' && connection.pendingBatchCount > 0;
-  return isFlushing && !device.isForeground ? 'flush' : false;
+  return connection.pendingBatchCount > 0 && !device.isForeground ? 'flush' : false;
 }

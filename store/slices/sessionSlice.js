@@ -23,7 +23,7 @@ export const sessionSlice = createSlice({
     },
     /** Ends the mode and restores the lights. */
     endSession: () => IDLE_SESSION,
-    /** Ends the mode, or a pending restore, and sends nothing more to the lights. */
+    /** Ends the mode and discards the snapshot, so nothing is restored. */
     abortSession: () => IDLE_SESSION,
     setPauseReasons(state, { payload: pauseReasons }) {
       state.pauseReasons = pauseReasons;

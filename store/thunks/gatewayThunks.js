@@ -70,16 +70,18 @@ export const pairGateway =
     return status;
   };
 
+function selectIsDoneSending({ connection }) {
+  return connection.pendingBatchCount === 0 || connection.status !== 'connected';
+}
+
 export const unpairGateway =
   () =>
   async (dispatch, getState, { secureStorage }) => {
-    dispatch(stopMode());
-    // The restore goes out first, so that no bulb is left dark or in a party color.
-    await dispatch(
-      waitUntil(
-        ({ connection }) => connection.pendingBatchCount === 0 || connection.status !== 'connected',
-      ),
-    );
+    // The restore goes out first, so that no bulb is left dark. A mode can be started meanwhile.
+    do {
+      dispatch(stopMode());
+      await dispatch(waitUntil(selectIsDoneSending));
+    } while (getState().session.mode !== 'idle');
     dispatch(disconnectGateway('disconnected'));
     dispatch(clearGateway());
     await secureStorage.deletePsk().catch(() => dispatch(showError('storage.keyNotDeleted')));

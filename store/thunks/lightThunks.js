@@ -6,6 +6,9 @@ import { setSelection } from '../slices/selectionSlice';
 import { abortSession } from '../slices/sessionSlice';
 import { showError, showInfo } from '../toasts';
 
+/** About as long as iOS lets a background task run. */
+const FLUSH_TIMEOUT_MS = 30_000;
+
 function getDefaultSelection(lights) {
   const colorLights = lights.filter((light) => light.type === 'color' && light.reachable);
   return (colorLights.length > 0 ? colorLights : lights).map(({ id }) => id);
@@ -51,8 +54,24 @@ export const flushCommands =
   () =>
   async (dispatch, getState, { gateway }) => {
     dispatch(beginCommandBatch());
-    await gateway.waitUntilIdle();
+    let timer;
+    const timeout = new Promise((resolve) => {
+      timer = setTimeout(resolve, FLUSH_TIMEOUT_MS);
+    });
+    await Promise.race([gateway.waitUntilIdle(), timeout]);
+    clearTimeout(timer);
     dispatch(endCommandBatch());
+  };
+
+/** A plain off follows the sleep fade, because a bulb can miss a fade or even be lit by it. */
+export const finishSleepTimer =
+  ({ hasFaded }) =>
+  (dispatch, getState, { gateway }) => {
+    dispatch(abortSession());
+    if (!hasFaded) return;
+    const { lightIds } = getState().selection;
+    lightIds.forEach((id) => gateway.setLight(id, { on: false }, { isUrgent: true }));
+    dispatch(flushCommands());
   };
 
 const flushSwitchCommands = () => (dispatch, getState) => {

@@ -5,7 +5,7 @@ import { translate } from '../../i18n';
 import { selectRandomItem } from '../../utils/random';
 import { selectActiveLightIds, selectHasMicrophone } from '../selectors';
 import { countShake, setTapTimes } from '../slices/gesturesSlice';
-import { beginSession, endSession } from '../slices/sessionSlice';
+import { abortSession, beginSession, endSession } from '../slices/sessionSlice';
 import { updateDiscoSettings, updateMoodSettings, updatePrefs } from '../slices/settingsSlices';
 import { closePrompt, openPrompt, requestTab } from '../slices/uiSlice';
 import { showInfo } from '../toasts';
@@ -39,6 +39,9 @@ const offerBackgroundListening = () => (dispatch, getState) => {
 };
 
 export const startMode = (mode) => async (dispatch, getState) => {
+  // iOS can suspend a Mood until long after its deadline. It must not count as running.
+  if (Date.now() >= (getState().moodSettings.sleepEndsAt ?? Infinity)) dispatch(abortSession());
+
   const { session, device } = getState();
   const isRunning = session.mode === mode && session.interruptedMode === null;
   if (isRunning || !dispatch(checkPreconditions(mode, mode))) return;

@@ -158,3 +158,16 @@ it('shows a toast after a failed write', async () => {
 
   expect(ui.toast.message).toMatch(/wasn’t saved/);
 });
+
+it('repeats a failed write with the next change', async () => {
+  const storage = createFakeStorage();
+  jest.spyOn(storage, 'setItem').mockRejectedValueOnce(IO_ERROR);
+  const { dispatch } = await launchApp(storage);
+  dispatch(duplicateTheme(OCEAN_THEME.id));
+  await advanceTime(500);
+
+  dispatch(updatePrefs({ epilepsyAccepted: true }));
+  await advanceTime(500);
+
+  expect(await loadThemeNames(storage)).toEqual(['Ocean copy']);
+});

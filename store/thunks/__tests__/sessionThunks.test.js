@@ -1,5 +1,6 @@
 import { advanceTime, startStore } from '../../../__tests__/support/startStore';
 import { RETURNING_USER_PREFS } from '../../../__tests__/support/testServices';
+import { setSelection } from '../../slices/selectionSlice';
 import { closePrompt } from '../../slices/uiSlice';
 import {
   acceptWarning,
@@ -72,6 +73,19 @@ it('asks for the microphone when Disco first starts', async () => {
   await dispatch(startMode('disco'));
 
   expect(getState().device.microphonePermission).toBe('granted');
+});
+
+it('does not start Disco if its lights are gone when the permission dialog closes', async () => {
+  const { dispatch, getState } = await startStore({
+    stored: { prefs: RETURNING_USER_PREFS },
+    microphonePermission: 'undetermined',
+  });
+
+  dispatch(startMode('disco'));
+  dispatch(setSelection([]));
+  await advanceTime(0);
+
+  expect(getState().session.mode).toBe('idle');
 });
 
 describe('background listening', () => {
