@@ -1,6 +1,8 @@
 /** The faults that the dev panel, the `faults` URL parameter and the tests switch by name. */
 
 const SLOW_REPLY_MS = 350;
+/** While any of these is active, no datagram reaches the gateway. */
+const DROPPING_FAULTS = ['wifiOff', 'localNetworkDenied', 'gatewayDropping'];
 
 export const FAULT_LABELS = {
   wifiOff: 'Wi-Fi off',
@@ -26,7 +28,6 @@ export function createFaults(services, gateway) {
       network.setLocalNetworkAccess(isActive ? 'denied' : 'granted'),
     gatewaySlow: (isActive) =>
       gateway.configure({ delayMs: isActive ? SLOW_REPLY_MS : normalDelayMs }),
-    gatewayDropping: () => {},
     gatewayRefusing: (isActive) => gateway.configure({ isRefusing: isActive }),
     microphoneDenied(isActive) {
       // A permission is changed in the system settings, outside the app.
@@ -46,11 +47,9 @@ export function createFaults(services, gateway) {
     setFault(name, isActive) {
       if (isActive) activeNames.add(name);
       else activeNames.delete(name);
-      const isDropping = ['wifiOff', 'localNetworkDenied', 'gatewayDropping'].some((faultName) =>
-        activeNames.has(faultName),
-      );
+      const isDropping = DROPPING_FAULTS.some((faultName) => activeNames.has(faultName));
       gateway.configure({ isDropping });
-      applyFunctions[name](isActive);
+      applyFunctions[name]?.(isActive);
     },
   };
 }

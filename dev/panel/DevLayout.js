@@ -4,8 +4,8 @@ import { colors, radii, spacing } from '../../constants/tokens';
 import DevPanel from './DevPanel';
 
 const PHONE_SIZE = { width: 390, height: 844 };
-const PANEL_WIDTH = 320;
-const MIN_SIDE_BY_SIDE_WIDTH = PHONE_SIZE.width + PANEL_WIDTH + 3 * spacing.xl;
+const PANEL_WIDTH = 280;
+const MIN_SIDE_BY_SIDE_WIDTH = PHONE_SIZE.width + 2 * (PANEL_WIDTH + spacing.xl);
 
 export default function DevLayout({ scenario, children }) {
   const isWide = useWindowDimensions().width >= MIN_SIDE_BY_SIDE_WIDTH;
@@ -26,7 +26,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xl,
-    padding: spacing.md,
+    paddingVertical: spacing.md,
+    // Balances the panel, because the app's sheets are centered on the window.
+    paddingLeft: PANEL_WIDTH + spacing.xl,
   },
   sidePanel: { width: PANEL_WIDTH, maxHeight: '100%' },
   topPanel: { maxHeight: '40%' },
