@@ -79,7 +79,9 @@ export class LightJob {
 
     if (!command.expires) this.fallback = null;
     else if (!previous?.expires) this.fallback = this.pending;
-    const queuedMs = performance.now();
+    // An urgent command that follows a fast show would be dropped with the rest of its backlog.
+    const earliestMs = command.isUrgent ? this.rateLimiter.getBacklogEndMs() : -Infinity;
+    const queuedMs = Math.max(performance.now(), earliestMs);
     this.pending = { command, queuedMs, queuedAt: Date.now(), remainingRequests: null };
     this.nextCommandMs = queuedMs + (command.nextCommandInMs ?? -Infinity);
   }

@@ -11,6 +11,7 @@ export const LIGHT_INTERVAL_MS = 100;
 export const TIMER_TOLERANCE_MS = 20;
 
 const REQUEST_INTERVALS_MS = { standard: 100, fast: 40, maximum: 0 };
+const MAX_BACKLOG_MS = 3000;
 const BACKOFF_RANGE_MS = { min: 500, max: 2000 };
 /** Low enough that one retransmitted request does not make the gateway count as slow. */
 const REPLY_TIME_SMOOTHING = 0.25;
@@ -23,6 +24,8 @@ export function createRateLimiter() {
   let requestIntervalMs = REQUEST_INTERVALS_MS.standard;
   let lastSlotMs = -Infinity;
   let wasUrgent = false;
+  /** When a gateway that manages only the standard rate has worked off every request. */
+  let backlogEndMs = -Infinity;
   let backoffMs = 0;
   let backoffEndMs = -Infinity;
   let replyTimeMs = null;
@@ -46,6 +49,7 @@ export function createRateLimiter() {
   return {
     estimateArrivalMs,
     getNextSlotMs,
+    getBacklogEndMs: () => backlogEndMs,
     getLastSlotMs: () => lastSlotMs,
     getTiming: () => ({ requestIntervalMs, lightIntervalMs: LIGHT_INTERVAL_MS, replyTimeMs }),
     computeFadeStepMs: (lightCount) =>
@@ -57,6 +61,8 @@ export function createRateLimiter() {
     recordRequest(slotMs, { isUrgent }) {
       lastSlotMs = slotMs;
       wasUrgent = isUrgent;
+      const backlogMs = Math.max(0, backlogEndMs - slotMs) + REQUEST_INTERVALS_MS.standard;
+      backlogEndMs = slotMs + Math.min(backlogMs, MAX_BACKLOG_MS);
     },
     recordReply(elapsedMs) {
       lastSlotMs = estimateArrivalMs();
