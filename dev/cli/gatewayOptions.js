@@ -6,9 +6,6 @@ import {
   parseGatewayAddress,
 } from '../../utils/pairingInput';
 
-/** Distinct from 1, with which the probe reports an error of the gateway. */
-const USAGE_EXIT_CODE = 2;
-
 export const GATEWAY_OPTIONS = {
   host: { type: 'string' },
   port: { type: 'string' },
@@ -33,18 +30,4 @@ export function parseCodeOption(text) {
     throw new Error(`--code must be ${SECURITY_CODE_LENGTH} letters and digits`);
   }
   return code;
-}
-
-/** Returns the result of `parseOptions()`. Exits with `usage` if it throws or --help is given. */
-export function parseOptionsOrExit(usage, parseOptions) {
-  if (process.argv.includes('--help')) {
-    console.log(usage);
-    process.exit(0);
-  }
-  try {
-    return parseOptions();
-  } catch (error) {
-    console.error(`${error.message}\n${usage}`);
-    return process.exit(USAGE_EXIT_CODE);
-  }
 }

@@ -5,12 +5,8 @@
 import { parseArgs } from 'node:util';
 import { createGatewayClient } from '../../services/gateway/gatewayClient';
 import { createNodeDriver } from '../nodeTransport';
-import {
-  GATEWAY_OPTIONS,
-  parseAddressOptions,
-  parseCodeOption,
-  parseOptionsOrExit,
-} from './gatewayOptions';
+import { GATEWAY_OPTIONS, parseAddressOptions, parseCodeOption } from './gatewayOptions';
+import { parseOptionsOrExit } from './usage';
 
 const USAGE =
   'Usage: npm run probe -- --host HOST [--port PORT] (--code CODE | --identity ID --psk KEY)';

@@ -6,6 +6,7 @@ import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { decodeWav } from '../replay/decodeWav';
 import { replayAudio } from '../replay/replayAudio';
+import { parseOptionsOrExit } from './usage';
 
 const USAGE = 'Usage: npm run replay -- [--no-beat-sync] FILE.wav...';
 
@@ -17,14 +18,16 @@ function readWav(file) {
   }
 }
 
-async function replayFiles() {
+function parseOptions() {
   const { values, positionals: files } = parseArgs({
     options: { 'no-beat-sync': { type: 'boolean' } },
     allowPositionals: true,
   });
-  if (files.length === 0) throw new Error(USAGE);
+  if (files.length === 0) throw new Error('At least one file is required');
+  return { files, settings: values['no-beat-sync'] ? { beatSync: false } : {} };
+}
 
-  const settings = values['no-beat-sync'] ? { beatSync: false } : {};
+async function replayFiles({ files, settings }) {
   for (const file of files) {
     const commands = await replayAudio(readWav(file), { settings });
     const changeTimes = commands.map(({ timeMs }) => Math.round(timeMs) / 1000);
@@ -32,7 +35,7 @@ async function replayFiles() {
   }
 }
 
-replayFiles().catch((error) => {
+replayFiles(parseOptionsOrExit(USAGE, parseOptions)).catch((error) => {
   console.error(error.message);
   process.exitCode = 1;
 });

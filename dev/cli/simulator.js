@@ -2,12 +2,8 @@
 import { parseArgs } from 'node:util';
 import { createFakeGateway, FAKE_SECURITY_CODE } from '../fakeGateway';
 import { LOOPBACK_HOST, startSimulator } from '../simulator/simulator';
-import {
-  GATEWAY_OPTIONS,
-  parseAddressOptions,
-  parseCodeOption,
-  parseOptionsOrExit,
-} from './gatewayOptions';
+import { GATEWAY_OPTIONS, parseAddressOptions, parseCodeOption } from './gatewayOptions';
+import { parseOptionsOrExit } from './usage';
 
 const USAGE = 'Usage: npm run simulator -- [--host 127.0.0.1] [--port 5684] [--code CODE]';
 
