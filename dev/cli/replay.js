@@ -1,6 +1,6 @@
 /**
- * Replays WAV files through Disco with default settings and one color bulb. Prints one JSON line per
- * file: the times, in seconds, at which a color command reached the gateway.
+ * Replays WAV files through Disco with default settings and one color bulb. Prints one JSON line
+ * per file: the times, in seconds, at which a color command reached the gateway.
  */
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';

@@ -1,4 +1,4 @@
-/** Runs audio through the analyzer, Disco and the command queue to a fake gateway, on fake timers. */
+/** Runs audio through the analyzer, Disco and the queue to a fake gateway, on fake timers. */
 import FakeTimers from '@sinonjs/fake-timers';
 import { DEFAULT_PREFS } from '../../constants/defaultSettings';
 import { createGatewayClient } from '../../services/gateway/gatewayClient';

@@ -12,7 +12,7 @@ import { createSilenceDimmer } from './disco/silenceDimmer';
 import { createStatusReporter } from './statusReporter';
 
 /**
- * `config` is `{ settings, palette, lightIds, latencyCompensationMs, hasMicrophone, lastTapTimeMs }`.
+ * `config` has settings, palette, lightIds, latencyCompensationMs, hasMicrophone and lastTapTimeMs.
  * `liveEvents` gets 'level' for each frame, 'change' for each light change and 'beat' for each
  * tracked beat. stop() sends nothing, so a bulb in a strobe burst can be left off.
  */

@@ -1,4 +1,4 @@
-/** Maps the level to a brightness, relative to the recent peak so that quiet music uses the range. */
+/** Maps level to brightness, relative to the recent peak so that quiet music uses the range. */
 import { interpolateLinear } from '../../../utils/math';
 import { FRAME_DURATION_MS } from '../../audio/captureFormat';
 

@@ -4,7 +4,7 @@ const beatGrid = { periodMs: 500, beatTimeMs: 0 };
 const GRID_180_BPM = { periodMs: 1000 / 3, beatTimeMs: -0.5 };
 
 describe('Beat sync', () => {
-  it('sends latencyCompensationMs before each predicted beat, and not again when it is heard', () => {
+  it('sends latencyCompensationMs before each predicted beat, and not again when heard', () => {
     const disco = startTestDisco({ latencyCompensationMs: 400 });
 
     disco.playBeats(3, { beatGrid });

@@ -1,4 +1,4 @@
-/** Runs Disco on Jest's fake timers, against a gateway stub that records and applies each command. */
+/** Runs Disco on fake timers, against a gateway stub that records and applies each command. */
 import mitt from 'mitt';
 import { PARTY_THEME } from '../../../../constants/builtInThemes';
 import { DEFAULT_DISCO_SETTINGS } from '../../../../constants/defaultSettings';
