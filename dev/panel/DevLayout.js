@@ -7,10 +7,24 @@ const PHONE_SIZE = { width: 390, height: 844 };
 const PANEL_WIDTH = 280;
 const MIN_SIDE_BY_SIDE_WIDTH = PHONE_SIZE.width + 2 * (PANEL_WIDTH + spacing.xl);
 
+/** react-native-web attaches each Modal to the body. This confines it to the phone's frame. */
+const MODAL_FRAME_CSS = `
+  body > div:has([aria-modal]) {
+    position: fixed;
+    inset: ${spacing.md}px;
+    width: ${PHONE_SIZE.width}px;
+    max-height: ${PHONE_SIZE.height}px;
+    margin: auto;
+    border-radius: ${radii.card}px;
+    contain: paint;
+  }
+`;
+
 export default function DevLayout({ scenario, children }) {
   const isWide = useWindowDimensions().width >= MIN_SIDE_BY_SIDE_WIDTH;
   return (
     <View style={[styles.page, isWide && styles.widePage]}>
+      {isWide && <style>{MODAL_FRAME_CSS}</style>}
       <View style={isWide ? styles.sidePanel : styles.topPanel}>
         <DevPanel scenario={scenario} isCollapsible={!isWide} />
       </View>
@@ -27,7 +41,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xl,
     paddingVertical: spacing.md,
-    // Balances the panel, because the app's sheets are centered on the window.
+    // Balances the panel, so that the phone is centered as its modals are.
     paddingLeft: PANEL_WIDTH + spacing.xl,
   },
   sidePanel: { width: PANEL_WIDTH, maxHeight: '100%' },
