@@ -3,7 +3,7 @@ import { countHops } from './analysisFormat';
 
 const RMS_MEMORY_MS = 1000;
 /** Below this, onset strength is the ripple of a hum or a held chord, and is not amplified. */
-const MIN_POWER = 0.025;
+const MIN_POWER = 0.005;
 
 /**
  * Returns a function that takes one value per hop and returns the exponential moving average. Until

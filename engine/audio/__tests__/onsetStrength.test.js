@@ -11,6 +11,14 @@ function measureChange(steadyMagnitudes, nextMagnitudes) {
   return measureOnsets(nextMagnitudes);
 }
 
+/** Returns the strength of a doubling that follows an equal one after intervalHops. */
+function measureRepeatedDoubling(intervalHops) {
+  const { measureOnsets } = createOnsetMeter();
+  const magnitudes = [...Array(100).fill(0.1), 0.2, ...Array(intervalHops).fill(0.1)];
+  magnitudes.map(createFlatSpectrum).forEach(measureOnsets);
+  return measureOnsets(createFlatSpectrum(0.2))[0];
+}
+
 describe('measureOnsets', () => {
   it.each([
     ['digital silence', 0, 0],
@@ -40,5 +48,19 @@ describe('measureOnsets', () => {
     );
 
     expect(strength).toBeCloseTo(1, 1);
+  });
+
+  it('measures a sound no louder than a recent one at half strength', () => {
+    expect(measureRepeatedDoubling(5)).toBeCloseTo(0.5, 1);
+  });
+
+  it('measures a sound at full strength 4 s after an equal one', () => {
+    expect(measureRepeatedDoubling(200)).toBeCloseTo(1, 1);
+  });
+
+  it('limits the strength of the first sound after a silence', () => {
+    const [strength] = measureChange(createFlatSpectrum(0), createFlatSpectrum(0.1));
+
+    expect(strength).toBeCloseTo(5, 0);
   });
 });
