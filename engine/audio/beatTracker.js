@@ -11,7 +11,7 @@ import { createPhaseEstimator } from './phaseEstimator';
 import { createTempoEstimator } from './tempoEstimator';
 
 /** Tempo and phase change slowly, and estimating them costs more than several hops do. */
-const ESTIMATE_INTERVAL_HOPS = countHops(360);
+const ESTIMATE_INTERVAL_HOPS = countHops(440);
 /** The tempo is estimated this long before the phase, so that no one buffer pays for both. */
 const TEMPO_LEAD_HOPS = countHops(60);
 /** While a guest is tapping, the grid follows the taps unchanged. */

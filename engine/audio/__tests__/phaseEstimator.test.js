@@ -22,6 +22,10 @@ describe('estimateBeatAge', () => {
       'kick and snare that alternate between equal chords',
       [KICK, [3, 3, 3, 3], SNARE, [3, 3, 3, 3]],
     ],
+    [
+      'kicks that vary within the bar, between equal ones',
+      [KICK, KICK, KICK, KICK, REST, KICK, REST, KICK],
+    ],
   ])('puts the beat on %s', (_, eighthNotes) => {
     const estimator = createEstimatorAfter(eighthNotes);
 
