@@ -4,7 +4,7 @@ import { chooseFoundGateway, submitCode } from '../support/pairingActions';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 import { readStoredText } from '../support/testServices';
 
-it('1. Pairing: the correct code opens Lights with the bulbs of the gateway', async () => {
+it('lists the bulbs of the gateway after pairing with the correct code', async () => {
   const { gateway } = await renderApp({ isPaired: false, home: createColorHome(3) });
   await chooseFoundGateway();
 
@@ -14,7 +14,7 @@ it('1. Pairing: the correct code opens Lights with the bulbs of the gateway', as
   expect(screen.getAllByRole('checkbox', { name: /^Bulb \d/ })).toHaveLength(3);
 });
 
-it('2. Wrong code: "Code rejected" shows at once and nothing is stored', async () => {
+it('shows "Code rejected" and stores nothing for a wrong code', async () => {
   const { services } = await renderApp({ isPaired: false });
   await chooseFoundGateway();
 
@@ -26,7 +26,7 @@ it('2. Wrong code: "Code rejected" shows at once and nothing is stored', async (
   expect(await services.secureStorage.readPsk()).toBeNull();
 });
 
-it('3. All off: three bulbs are off within 1 second', async () => {
+it('switches three bulbs off within 1 second of All off', async () => {
   const { gateway } = await renderApp({ home: createColorHome(3) });
 
   await pressControl('All off', 'radio');
