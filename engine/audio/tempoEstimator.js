@@ -16,7 +16,7 @@ const convertBpmToHops = (bpm) => convertBpmToPeriodMs(bpm) / HOP_DURATION_MS;
 const MIN_PERIOD_HOPS = convertBpmToHops(182);
 const MAX_PERIOD_HOPS = convertBpmToHops(85);
 /** A rhythm fits several related tempos. Those near the usual dance tempo are preferred. */
-const PREFERRED_PERIOD_HOPS = convertBpmToHops(140);
+const PREFERRED_PERIOD_HOPS = convertBpmToHops(138);
 const PREFERENCE_WIDTH_OCTAVES = 0.7;
 /** The factor by which another tempo must outscore the current one, or a tapped one, to take over. */
 const CONTINUITY_BONUS = 1.1;

@@ -15,10 +15,10 @@ describe('estimateTempo', () => {
     expect(estimator.estimateTempo(null).periodHops).toBeCloseTo(periodHops, 1);
   });
 
-  it('does not take hi-hats on the eighth notes for the beat at 90 BPM', () => {
-    const estimator = createEstimatorAfter([KICK, HI_HAT, SNARE, HI_HAT], 16.7);
+  it('does not take hi-hats on the eighth notes for the beat at 88 BPM', () => {
+    const estimator = createEstimatorAfter([KICK, HI_HAT, SNARE, HI_HAT], 17);
 
-    expect(estimator.estimateTempo(null).periodHops).toBeCloseTo(33.4, 0);
+    expect(estimator.estimateTempo(null).periodHops).toBeCloseTo(34, 0);
   });
 
   it('does not take a dotted rhythm for a slower tempo', () => {
