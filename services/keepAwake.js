@@ -1,5 +1,5 @@
 /**
- * Keeps the screen on during a show. Android rejects both calls while the app has no activity, in
+ * Keeps the screen on during a session. Android rejects both calls while the app has no activity, in
  * which case there is no screen to keep on.
  */
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';

@@ -9,7 +9,7 @@ import { LIGHT_INTERVAL_MS } from './rateLimiter';
 import { WriteHistory } from './writeHistory';
 
 const EXPIRY_MS = 250;
-/** A command that outlived a long outage must not light a room in the middle of the night. */
+/** After a longer outage a command is obsolete, and could switch a bulb on unexpectedly. */
 const MAX_COMMAND_AGE_MS = 10 * 60_000;
 const MAX_REFUSAL_COUNT = 3;
 /** About 30 s of back-off. */
@@ -79,7 +79,7 @@ export class LightJob {
 
     if (!command.expires) this.fallback = null;
     else if (!previous?.expires) this.fallback = this.pending;
-    // An urgent command that follows a fast show would be dropped with the rest of its backlog.
+    // Above the standard rate the gateway can have a backlog, and would drop an urgent command.
     const earliestMs = command.isUrgent ? this.rateLimiter.getBacklogEndMs() : -Infinity;
     const queuedMs = Math.max(performance.now(), earliestMs);
     this.pending = { command, queuedMs, queuedAt: Date.now(), remainingRequests: null };

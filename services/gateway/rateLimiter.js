@@ -24,7 +24,7 @@ export function createRateLimiter() {
   let requestIntervalMs = REQUEST_INTERVALS_MS.standard;
   let lastSlotMs = -Infinity;
   let wasUrgent = false;
-  /** When a gateway that manages only the standard rate has worked off every request. */
+  /** When a gateway limited to the standard rate will have processed every request. */
   let backlogEndMs = -Infinity;
   let backoffMs = 0;
   let backoffEndMs = -Infinity;
@@ -40,7 +40,7 @@ export function createRateLimiter() {
     return nowMs - lastSlotMs >= thresholdMs ? nowMs : lastSlotMs;
   }
 
-  /** No later command repairs a dropped All off or restore, so these never risk a faster preset. */
+  /** No later command corrects a dropped urgent one, so those always use the standard interval. */
   function getNextSlotMs() {
     const intervalMs = wasUrgent ? REQUEST_INTERVALS_MS.standard : requestIntervalMs;
     return Math.max(lastSlotMs + intervalMs, backoffEndMs);

@@ -1,4 +1,4 @@
-/** Remembers each light as it was before a mode took it over, in memory, and hands it back. */
+/** Saves each light's state in memory when it joins a session, and restores it when it leaves. */
 import { startUnattendedFade } from '../../engine/modes/mood/sleepFade';
 import { selectActiveLightIds } from '../selectors';
 import { flushCommands } from '../thunks/lightThunks';

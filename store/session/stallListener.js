@@ -1,6 +1,6 @@
 /**
- * Ends a session that controls no light and that nobody is watching, so that it does not hold the
- * microphone and the foreground service all night.
+ * Ends an unattended session that controls no light, so that it does not hold the microphone and
+ * the foreground service indefinitely.
  */
 import { MAX_OVERDUE_MS } from '../../engine/modes/moodMode';
 import { selectActiveLightIds } from '../selectors';
